@@ -1,0 +1,4 @@
+/** A write failed because the device has no free space. */
+export class StorageFullError extends Error {
+  override name = 'StorageFullError';
+}
