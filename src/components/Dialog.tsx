@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { RADIUS, SHADOW, SPACING } from '../theme/metrics';
+import { usePalette } from '../theme/paletteContext';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** Form fields, shown between the message and the buttons. */
+  children?: ReactNode;
+}
+
+/** A centred confirmation or small form. It goes inside a ModalLayer. */
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isBusy = false,
+  onConfirm,
+  onCancel,
+  children,
+}: DialogProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={[styles.dialog, { backgroundColor: palette.screenBackground }]}>
+      <ScrollView
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="always"
+        alwaysBounceVertical={false}
+      >
+        <View style={styles.texts}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {message !== undefined && <AppText color="secondaryLabel">{message}</AppText>}
+        </View>
+        {children}
+        <View style={styles.buttons}>
+          <ActionButton label={cancelLabel} variant="neutral" onPress={onCancel} style={styles.button} />
+          <ActionButton
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'filled'}
+            isBusy={isBusy}
+            onPress={onConfirm}
+            style={styles.button}
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '92%',
+    maxWidth: 400,
+    maxHeight: '94%',
+    borderRadius: RADIUS.sheet,
+    boxShadow: SHADOW.floating,
+  },
+  content: { gap: SPACING.md, padding: 20 },
+  texts: { gap: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
+  button: { flexGrow: 1, minWidth: '45%', minHeight: 48 },
+});
