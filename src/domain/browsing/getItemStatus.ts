@@ -1,0 +1,29 @@
+import type { LibraryItem } from '../library/types';
+
+export interface ItemStatus {
+  kind: 'recognizing' | 'recognitionFailed' | 'inProgress' | 'complete';
+  /** Short enough for a card's badge. */
+  label: string;
+  /** For a wide badge and a screen reader. */
+  description: string;
+}
+
+/** Summarises all pages of `item`. Returns null when recognition has finished and found no answer field. */
+export function getItemStatus({ pages }: LibraryItem): ItemStatus | null {
+  if (pages.some(({ ocrStatus }) => ocrStatus === 'pending' || ocrStatus === 'running')) {
+    return { kind: 'recognizing', label: 'Reading…', description: 'Reading the text…' };
+  }
+  if (pages.some(({ ocrStatus }) => ocrStatus === 'failed')) {
+    return { kind: 'recognitionFailed', label: 'Not read', description: "Couldn't read the text" };
+  }
+  const answeredCount = pages.reduce((count, page) => count + (page.answerProgress?.answeredCount ?? 0), 0);
+  const totalCount = pages.reduce((count, page) => count + (page.answerProgress?.totalCount ?? 0), 0);
+  if (totalCount === 0) {
+    return null;
+  }
+  if (answeredCount === totalCount) {
+    return { kind: 'complete', label: 'Done', description: 'Done' };
+  }
+  const label = `${answeredCount} of ${totalCount}`;
+  return { kind: 'inProgress', label, description: `${label} answered` };
+}
