@@ -1,0 +1,37 @@
+import type { TextBlock } from '../content/types';
+
+export interface ParagraphLine extends TextBlock {
+  words: TextBlock[];
+}
+
+export interface Paragraph extends TextBlock {
+  lines: ParagraphLine[];
+}
+
+/** Content is immutable, so a result stays valid for as long as its array is in use. */
+const paragraphsByTextBlocks = new WeakMap<TextBlock[], Paragraph[]>();
+
+function nestTextBlocks(textBlocks: TextBlock[]): Paragraph[] {
+  const paragraphs: Paragraph[] = [];
+  for (const block of textBlocks) {
+    if (block.kind === 'paragraph') {
+      paragraphs.push({ ...block, lines: [] });
+    } else if (block.kind === 'line') {
+      paragraphs.at(-1)?.lines.push({ ...block, words: [] });
+    } else {
+      paragraphs.at(-1)?.lines.at(-1)?.words.push(block);
+    }
+  }
+  return paragraphs;
+}
+
+/** Returns the paragraphs with their lines and words. The same `textBlocks` gives the same array. */
+export function getParagraphs(textBlocks: TextBlock[]): Paragraph[] {
+  const paragraphs = paragraphsByTextBlocks.get(textBlocks) ?? nestTextBlocks(textBlocks);
+  paragraphsByTextBlocks.set(textBlocks, paragraphs);
+  return paragraphs;
+}
+
+export function getParagraphWords(paragraph: Paragraph): TextBlock[] {
+  return paragraph.lines.flatMap((line) => line.words);
+}
