@@ -10,6 +10,8 @@ const UNCOMPILED_PACKAGES = [
   'p-limit',
   'p-timeout',
   'yocto-queue',
+  'linebreak',
+  'unicode-trie',
   'rbush',
   'quickselect',
   'franc-min',

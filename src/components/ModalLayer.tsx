@@ -5,7 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS } from '../theme/metrics';
-import { ELEVATED_DARK_PALETTE, LIGHT_PALETTE } from '../theme/palette';
+import { getElevatedPalette } from '../theme/palette';
 import { PaletteContext, usePalette } from '../theme/paletteContext';
 import { useKeyboardHeight } from './keyboardHeightContext';
 import { ToastHost } from './ToastHost';
@@ -45,9 +45,7 @@ export function ModalLayer({ onClose, children }: ModalLayerProps): ReactElement
             style={[styles.fill, { backgroundColor: palette.scrim }]}
           />
           <View onAccessibilityEscape={onClose} style={[styles.content, visibleArea]}>
-            <PaletteContext value={palette === LIGHT_PALETTE ? LIGHT_PALETTE : ELEVATED_DARK_PALETTE}>
-              {children}
-            </PaletteContext>
+            <PaletteContext value={getElevatedPalette(palette)}>{children}</PaletteContext>
           </View>
         </Animated.View>
         <ToastHost />

@@ -4,6 +4,6 @@ export interface PickedFile {
 }
 
 export interface FilePicker {
-  /** Resolves with null when the user cancels. */
+  /** Resolves with a copy in the cache directory, or null when the user cancels. Rejects when the copy fails. */
   pickFile(mimeType: 'application/pdf' | 'application/zip'): Promise<PickedFile | null>;
 }

@@ -59,6 +59,10 @@ export const ELEVATED_DARK_PALETTE: ColorPalette = {
   rowSeparator: '#48484A',
 };
 
+export function getElevatedPalette(palette: ColorPalette): ColorPalette {
+  return palette === LIGHT_PALETTE ? LIGHT_PALETTE : ELEVATED_DARK_PALETTE;
+}
+
 export const FOLDER_COLORS: Record<FolderColorKey, string> = {
   orange: '#C2571D',
   purple: '#8A3FC4',

@@ -11,3 +11,11 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// FlashList renders no item until it has measured itself, and Jest has no layout.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 800, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 800, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 200, height: 150 }),
+}));
