@@ -1,0 +1,69 @@
+import type { ImageRect } from '../../../domain/geometry/types';
+import type { PixelRun } from './pixelRuns';
+
+/** A connected set of pixels with its bounding rectangle. */
+export interface PixelComponent extends ImageRect {
+  pixelCount: number;
+  /** In row-major order. */
+  runs: PixelRun[];
+}
+
+function findRootIndex(parentIndices: Int32Array, startIndex: number): number {
+  let index = startIndex;
+  while (parentIndices[index] !== index) {
+    parentIndices[index] = parentIndices[parentIndices[index]];
+    index = parentIndices[index];
+  }
+  return index;
+}
+
+/** Returns a union-find forest in which runs that touch have the same root, the first run of the set. */
+function linkTouchingRuns(runs: PixelRun[], connectivity: 4 | 8): Int32Array {
+  const diagonalReach = connectivity === 8 ? 1 : 0;
+  const parentIndices = new Int32Array(runs.length);
+  let firstUpperIndex = 0;
+  for (let index = 0; index < runs.length; index++) {
+    const { y, startX, endX } = runs[index];
+    parentIndices[index] = index;
+    while (runs[firstUpperIndex].y < y - 1) firstUpperIndex++;
+    while (runs[firstUpperIndex].y < y && runs[firstUpperIndex].endX + diagonalReach <= startX)
+      firstUpperIndex++;
+    for (let upperIndex = firstUpperIndex; runs[upperIndex].y < y; upperIndex++) {
+      if (runs[upperIndex].startX >= endX + diagonalReach) break;
+      const upperRoot = findRootIndex(parentIndices, upperIndex);
+      const root = findRootIndex(parentIndices, index);
+      parentIndices[Math.max(upperRoot, root)] = Math.min(upperRoot, root);
+    }
+  }
+  return parentIndices;
+}
+
+function buildComponent(runs: PixelRun[]): PixelComponent {
+  let left = runs[0].startX;
+  let right = runs[0].endX;
+  let pixelCount = 0;
+  for (const run of runs) {
+    left = Math.min(left, run.startX);
+    right = Math.max(right, run.endX);
+    pixelCount += run.endX - run.startX;
+  }
+  const top = runs[0].y;
+  return { x: left, y: top, w: right - left, h: runs[runs.length - 1].y + 1 - top, pixelCount, runs };
+}
+
+/** Groups `runs`, which must be in row-major order, into connected components ordered by their top edge. */
+export function findComponents(runs: PixelRun[], connectivity: 4 | 8): PixelComponent[] {
+  const parentIndices = linkTouchingRuns(runs, connectivity);
+  const groupIndices = new Int32Array(runs.length);
+  const groups: PixelRun[][] = [];
+  for (let index = 0; index < runs.length; index++) {
+    const rootIndex = findRootIndex(parentIndices, index);
+    if (rootIndex === index) {
+      groupIndices[index] = groups.length;
+      groups.push([runs[index]]);
+    } else {
+      groups[groupIndices[rootIndex]].push(runs[index]);
+    }
+  }
+  return groups.map(buildComponent);
+}
