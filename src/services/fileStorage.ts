@@ -16,6 +16,8 @@ export interface FileStorage {
   /** Returns the URI of a file that has been written. It is valid until the next launch only. */
   getFileUri(location: FileLocation): string;
   listFiles(directory: StorageDirectory): Promise<FileEntry[]>;
+  /** Faster than `listFiles`, which asks for the size of each file. */
+  listFileNames(directory: StorageDirectory): Promise<string[]>;
   /** Returns null when no file exists at `uri`. */
   getByteCount(uri: string): Promise<number | null>;
   readBase64(uri: string): Promise<string>;
@@ -28,6 +30,9 @@ export interface FileStorage {
   moveFile(sourceUri: string, destination: FileLocation): Promise<void>;
   /** Resolves also when no file exists at `uri`. */
   deleteFile(uri: string): Promise<void>;
-  /** Empties `temporary` and the cache directories of the camera, picker, manipulator and printer. */
+  /**
+   * Deletes what earlier launches left in `temporary` and in the cache directories of the camera, picker,
+   * manipulator and printer. A file that was just picked or shared into the app is not deleted.
+   */
   deleteTemporaryFiles(): Promise<void>;
 }

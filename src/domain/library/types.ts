@@ -10,6 +10,8 @@ export interface Folder {
   color: FolderColorKey;
   createdAt: number;
   updatedAt: number;
+  /** Set on a restored folder: the id of the folder that was first backed up. */
+  originId?: string;
 }
 
 export interface AnswerProgress {
@@ -33,12 +35,25 @@ export interface Worksheet {
   answerProgress?: AnswerProgress;
   /** ISO 639-1 code that the user chose when offered the page's language. Absent until they choose. */
   speechLanguage?: string;
+  /** The number of recognition jobs that started and did not finish. */
+  recognitionAttemptCount?: number;
+  /** Set on a restored worksheet: the id of the worksheet that was first backed up. */
+  originId?: string;
+  /** Set when the record was lost and has been rebuilt from the page image. */
+  isRecovered?: boolean;
+  /** Set on the placeholder for a record that is damaged or from a newer version. It can only be deleted. */
+  isUnreadable?: boolean;
 }
+
+/** A Worksheet as it is stored: its URIs are derived from its id. */
+export type WorksheetRecord = Omit<Worksheet, 'imageUri' | 'thumbnailUri'>;
 
 /** Worksheets in page order. A group takes the id of the worksheet it started from. */
 export interface WorksheetGroup {
   id: string;
   title: string;
+  /** Takes precedence over the `folderId` of its worksheets, so that a move is one write. */
+  folderId: string | null;
   worksheetIds: string[];
 }
 

@@ -1,0 +1,138 @@
+import * as v from 'valibot';
+
+import type { AnswerField, Stroke, TextBlock, TextBox, WorksheetContent } from '../../domain/content/types';
+import type { ImagePoint } from '../../domain/geometry/types';
+import { assertWithinLimit } from '../../domain/library/limits';
+import { parseValue, SCHEMA_VERSION } from '../storedValue';
+import {
+  answerFieldSchema,
+  contentSchema,
+  NO_PARENT_INDEX,
+  strokeSchema,
+  textBlockSchema,
+  textBoxSchema,
+} from './contentSchema';
+import { decodePolyline, encodePolyline } from './polyline';
+
+// Content is immutable, so the JSON of each record is cached by identity and an edit encodes only what changed.
+
+interface JsonFragment {
+  json: string;
+  byteCount: number;
+}
+
+/** An upper bound for the property names, brackets and `schemaVersion` around the fragments. */
+const ENVELOPE_BYTE_COUNT = 100;
+
+const textEncoder = new TextEncoder();
+
+/** The polylines that loaded strokes were decoded from, so that the first edit does not encode them again. */
+const loadedPolylines = new WeakMap<ImagePoint[], string>();
+
+function memoizeByIdentity<Input extends object, Output>(
+  computeOutput: (input: Input) => Output,
+): (input: Input) => Output {
+  const outputs = new WeakMap<Input, Output>();
+  return (input) => {
+    let output = outputs.get(input);
+    if (output === undefined) {
+      output = computeOutput(input);
+      outputs.set(input, output);
+    }
+    return output;
+  };
+}
+
+function buildFragment<Input>(schema: v.GenericSchema<Input>, input: Input): JsonFragment {
+  const json = JSON.stringify(v.parse(schema, input));
+  // JSON has no Infinity: it would be written as null and make the whole value unreadable.
+  v.parse(schema, JSON.parse(json));
+  return { json, byteCount: textEncoder.encode(json).length };
+}
+
+const encodeTextBlocks = memoizeByIdentity((textBlocks: TextBlock[]) => {
+  const indexById = new Map<string | null, number>(textBlocks.map((block, index) => [block.id, index]));
+  const tuples = textBlocks.map((block): v.InferInput<typeof textBlockSchema> => [
+    block.kind,
+    indexById.get(block.parentId) ?? NO_PARENT_INDEX,
+    block.text,
+    Math.round(block.x),
+    Math.round(block.y),
+    Math.round(block.w),
+    Math.round(block.h),
+  ]);
+  return buildFragment(contentSchema.entries.textBlocks, tuples);
+});
+
+interface ListEncoder<Element> {
+  getJson(elements: Element[]): string;
+  getByteCount(elements: Element[]): number;
+}
+
+function createListEncoder<Element extends object>(
+  encodeElement: (element: Element) => JsonFragment,
+): ListEncoder<Element> {
+  const getFragment = memoizeByIdentity(encodeElement);
+  return {
+    getJson: (elements) => `[${elements.map((element) => getFragment(element).json).join(',')}]`,
+    getByteCount: memoizeByIdentity((elements: Element[]) =>
+      elements.reduce((byteCount, element) => byteCount + getFragment(element).byteCount + ','.length, 0),
+    ),
+  };
+}
+
+const answerFieldEncoder = createListEncoder((field: AnswerField) => buildFragment(answerFieldSchema, field));
+const textBoxEncoder = createListEncoder((textBox: TextBox) => buildFragment(textBoxSchema, textBox));
+const strokeEncoder = createListEncoder(({ tool, color, width, z, points }: Stroke) =>
+  buildFragment(strokeSchema, [tool, color, width, z, loadedPolylines.get(points) ?? encodePolyline(points)]),
+);
+
+/** Throws LimitExceededError for content that is too large to store, and another error for an invalid number. */
+export function assertContentStorable(content: WorksheetContent): void {
+  assertWithinLimit(
+    'valueByteCount',
+    ENVELOPE_BYTE_COUNT +
+      encodeTextBlocks(content.textBlocks).byteCount +
+      answerFieldEncoder.getByteCount(content.answerFields) +
+      textBoxEncoder.getByteCount(content.textBoxes) +
+      strokeEncoder.getByteCount(content.strokes),
+  );
+}
+
+export function serializeContent(content: WorksheetContent): string {
+  assertContentStorable(content);
+  const properties = [
+    `"schemaVersion":${SCHEMA_VERSION}`,
+    `"textBlocks":${encodeTextBlocks(content.textBlocks).json}`,
+    `"answerFields":${answerFieldEncoder.getJson(content.answerFields)}`,
+    `"textBoxes":${textBoxEncoder.getJson(content.textBoxes)}`,
+    `"strokes":${strokeEncoder.getJson(content.strokes)}`,
+  ];
+  return `{${properties.join(',')}}`;
+}
+
+/** Throws UnreadableValueError. TextBlock and Stroke ids are not stored; they are derived from the index. */
+export function parseContent(worksheetId: string, json: string): WorksheetContent {
+  const stored = parseValue(contentSchema, json);
+  return {
+    textBlocks: stored.textBlocks.map(([kind, parentIndex, text, x, y, w, h], order) => ({
+      id: `${worksheetId}:block:${order}`,
+      worksheetId,
+      kind,
+      parentId: parentIndex === NO_PARENT_INDEX ? null : `${worksheetId}:block:${parentIndex}`,
+      text,
+      x,
+      y,
+      w,
+      h,
+      order,
+    })),
+    answerFields: stored.answerFields,
+    textBoxes: stored.textBoxes.map((textBox) => ({ ...textBox, worksheetId })),
+    strokes: stored.strokes.map(([tool, color, width, z, polyline], index) => {
+      const points = decodePolyline(polyline);
+      loadedPolylines.set(points, polyline);
+      return { id: `${worksheetId}:stroke:${index}`, worksheetId, tool, color, width, points, z };
+    }),
+  };
+}
