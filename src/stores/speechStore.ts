@@ -6,8 +6,8 @@ import { buildParagraphTokens } from '../domain/speech/buildParagraphTokens';
 import { buildSpeechText, findSpokenWordIds, tokenizeText } from '../domain/speech/buildSpeechText';
 import { selectSpeechLanguage } from '../domain/speech/detectLanguage';
 import { getLanguageCode } from '../domain/speech/getLanguageCode';
-import { findLanguage } from '../domain/speech/languages';
-import type { TextToken } from '../domain/speech/types';
+import { findLanguage, findLanguageChoicePage } from '../domain/speech/languages';
+import type { SpeechSelection, TextToken } from '../domain/speech/types';
 import type { LocaleProvider } from '../services/localeProvider';
 import type { Notifier, ToastMessage } from '../services/notifier';
 import type { SpeechSynthesizer } from '../services/speechSynthesizer';
@@ -16,12 +16,6 @@ import type { EditorStore } from './editorStore';
 import type { LibraryStore } from './libraryStore';
 import type { SettingsStore } from './settingsStore';
 import { createSpeechPlayer } from './speech/createSpeechPlayer';
-
-/** A paragraph of the current page or, with `wordId`, one of its words. */
-export interface SpeechSelection {
-  paragraphId: string;
-  wordId?: string;
-}
 
 export interface SpeechState {
   isSpeaking: boolean;
@@ -49,6 +43,11 @@ interface SpeechDependencies {
 
 const IDLE_STATE = { isSpeaking: false, spokenWordIds: [] };
 
+/** Returns the paragraph that is being spoken as a whole. */
+export function getPlayingParagraphId({ isSpeaking, selection }: SpeechState): string | undefined {
+  return isSpeaking && !selection?.wordId ? selection?.paragraphId : undefined;
+}
+
 function describeSpeechFailure(result: 'missingVoice' | 'failed', languageCode: string): ToastMessage {
   const languageName = findLanguage(languageCode)?.name ?? 'your language';
   const detail =
@@ -68,9 +67,9 @@ export function createSpeechStore(dependencies: SpeechDependencies): SpeechStore
   }
 
   function getChosenLanguage(): string | undefined {
-    const { itemId, worksheetId } = editorStore.getState();
+    const { itemId } = editorStore.getState();
     const item = libraryStore.getState().items.find(({ id }) => id === itemId);
-    return item?.pages.find(({ id }) => id === worksheetId)?.speechLanguage;
+    return item && findLanguageChoicePage(item)?.speechLanguage;
   }
 
   /** `contextText` decides the language: a single word is spoken in the language of its paragraph. */

@@ -1,63 +1,20 @@
-import type { AnswerField, WorksheetContent } from '../content/types';
+import type { WorksheetContent } from '../content/types';
 import { findNearestRect, getRectCenter } from '../geometry/rects';
 import type { ImageRect } from '../geometry/types';
-import { getParagraphs, type Paragraph } from '../recognition/paragraphs';
-import { splitIntoRuns } from '../recognition/rows';
+import { getLines } from '../recognition/paragraphs';
 import { buildParagraphTokens } from '../speech/buildParagraphTokens';
 import { ENGLISH_BLANK_NAME } from '../speech/spokenSymbols';
-import { BLANK_TEXT, type TextToken } from '../speech/types';
-import { findAnchorLine } from './findAnchorLine';
+import { findCheckboxLabel } from './checkboxTexts';
+import { findAnchorParagraph } from './findAnchorLine';
 import { findSentence } from './findSentence';
 import { findColumnHeading, findRowHeading } from './findTableHeadings';
+import { formatTokens } from './formatTokens';
 
 /** A box after text that ends like this completes that text, even when the boxes form a grid. */
 const PROMPT_END = /[=≈~:?]$/;
 
-function isCheckbox(token: TextToken | undefined): boolean {
-  return token?.field?.kind === 'checkbox';
-}
-
 function joinTexts(texts: (string | undefined)[], separator: string): string {
-  return texts
-    .filter(Boolean)
-    .join(separator)
-    .replace(/\s+/g, ' ')
-    .replace(/ ([.,;?!]+)(?= |$)/g, '$1');
-}
-
-/** `getAnswer` returns the text for a field's blank; without one the blank is the word "blank". */
-function formatTokens(tokens: TextToken[], getAnswer?: (field: AnswerField) => string | undefined): string {
-  const texts = tokens
-    .filter((token) => !isCheckbox(token))
-    .map(({ text, field }) =>
-      text === BLANK_TEXT ? (field && getAnswer?.(field)?.trim()) || ENGLISH_BLANK_NAME : text,
-    );
-  return joinTexts(texts, ' ');
-}
-
-/** Returns the text before the first checkbox of the group of options that `paragraph` is part of. */
-function findOptionsPrompt(paragraph: Paragraph, content: WorksheetContent): string {
-  const paragraphs = getParagraphs(content.textBlocks);
-  for (const candidate of paragraphs.slice(0, paragraphs.indexOf(paragraph) + 1).reverse()) {
-    const [prompt] = splitIntoRuns(buildParagraphTokens(candidate, content), (_previous, next) =>
-      isCheckbox(next),
-    );
-    if (prompt && !isCheckbox(prompt[0])) {
-      return formatTokens(prompt);
-    }
-  }
-  return '';
-}
-
-/** A label follows its checkbox, unless the paragraph ends with a checkbox, as in "Yes ☐ No ☐". */
-function buildOptionText(paragraph: Paragraph, checkbox: AnswerField, content: WorksheetContent): string {
-  const tokens = buildParagraphTokens(paragraph, content);
-  const isLabelFirst = isCheckbox(tokens.at(-1)) && !isCheckbox(tokens[0]);
-  const options = splitIntoRuns(tokens, (previous, next) =>
-    isLabelFirst ? isCheckbox(previous) && !isCheckbox(next) : isCheckbox(next),
-  );
-  const label = formatTokens(options.find((option) => option.some(({ field }) => field === checkbox)) ?? []);
-  return isLabelFirst ? label : joinTexts([findOptionsPrompt(paragraph, content), label], ' ');
+  return texts.filter(Boolean).join(separator);
 }
 
 /**
@@ -67,23 +24,22 @@ function buildOptionText(paragraph: Paragraph, checkbox: AnswerField, content: W
 export function buildQuestionText(target: ImageRect, content: WorksheetContent, answerText?: string): string {
   const fields = content.answerFields.filter(({ isDismissed }) => !isDismissed);
   const field = findNearestRect(fields, getRectCenter(target), 0);
-  const paragraphs = getParagraphs(content.textBlocks);
-  const lines = paragraphs.flatMap((paragraph) => paragraph.lines);
-  const anchorLine = findAnchorLine(field ?? target, lines);
-  const paragraph = paragraphs.find(({ id }) => id === anchorLine?.parentId);
+  const paragraph = findAnchorParagraph(field ?? target, content.textBlocks);
+  const gapText = answerText || ENGLISH_BLANK_NAME;
   if (!paragraph) {
-    return answerText || ENGLISH_BLANK_NAME;
+    return gapText;
   }
   if (field?.kind === 'checkbox') {
-    return joinTexts([buildOptionText(paragraph, field, content), answerText], ', ');
+    return findCheckboxLabel(field, content);
   }
 
   const tokens = buildParagraphTokens(paragraph, content);
   const blankIndex = field ? tokens.findIndex((token) => token.field === field) : -1;
   if (field?.kind === 'box' && !PROMPT_END.test(tokens[blankIndex - 1]?.text ?? '')) {
+    const lines = getLines(content.textBlocks);
     const columnHeading = findColumnHeading(field, lines, fields);
     if (columnHeading !== '') {
-      return `${joinTexts([findRowHeading(field, lines), columnHeading], ', ')}: ${answerText || ENGLISH_BLANK_NAME}`;
+      return `${joinTexts([findRowHeading(field, lines), columnHeading], ', ')}: ${gapText}`;
     }
   }
   if (blankIndex === -1) {

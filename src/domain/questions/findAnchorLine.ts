@@ -1,6 +1,7 @@
+import type { TextBlock } from '../content/types';
 import { findNearestRect, getHorizontalOverlap, getRectCenter } from '../geometry/rects';
 import type { ImageRect } from '../geometry/types';
-import type { ParagraphLine } from '../recognition/paragraphs';
+import { getLines, getParagraphs, type Paragraph, type ParagraphLine } from '../recognition/paragraphs';
 import { isSameRow, sortTopToBottom } from '../recognition/rows';
 import { findItemNumber } from '../recognition/textPatterns';
 
@@ -37,4 +38,9 @@ export function findAnchorLine(rect: ImageRect, lines: ParagraphLine[]): Paragra
     (line) =>
       line === lineAbove || (isOnLine(rect, line) && (line.x < centerX || isDirectlyAfter(rect, line))),
   );
+}
+
+export function findAnchorParagraph(rect: ImageRect, textBlocks: TextBlock[]): Paragraph | undefined {
+  const anchorLine = findAnchorLine(rect, getLines(textBlocks));
+  return getParagraphs(textBlocks).find(({ id }) => id === anchorLine?.parentId);
 }

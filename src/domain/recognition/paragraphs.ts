@@ -35,3 +35,8 @@ export function getParagraphs(textBlocks: TextBlock[]): Paragraph[] {
 export function getParagraphWords(paragraph: Paragraph): TextBlock[] {
   return paragraph.lines.flatMap((line) => line.words);
 }
+
+/** Returns every line of the page in reading order. */
+export function getLines(textBlocks: TextBlock[]): ParagraphLine[] {
+  return getParagraphs(textBlocks).flatMap((paragraph) => paragraph.lines);
+}

@@ -1,6 +1,6 @@
 import type { WorksheetContent } from '../content/types';
 import { findAnchorLine, isOnLine } from '../questions/findAnchorLine';
-import { getParagraphs, type Paragraph } from '../recognition/paragraphs';
+import { getLines, type Paragraph } from '../recognition/paragraphs';
 import { buildLineTokens } from './buildLineTokens';
 import { endsWithHyphen, joinSplitWord } from './joinSplitWord';
 import { BLANK_TEXT, type TextToken } from './types';
@@ -12,7 +12,7 @@ export function buildParagraphTokens(
   paragraph: Paragraph,
   { textBlocks, answerFields }: RecognizedContent,
 ): TextToken[] {
-  const pageLines = getParagraphs(textBlocks).flatMap(({ lines }) => lines);
+  const pageLines = getLines(textBlocks);
   const tokens: TextToken[] = [];
   for (const line of paragraph.lines) {
     const fields = answerFields.filter(

@@ -1,3 +1,5 @@
+import type { LibraryItem, Worksheet } from '../library/types';
+
 export interface Language {
   /** ISO 639-1, as in a voice's tag. */
   code: string;
@@ -35,4 +37,9 @@ export const LANGUAGES: Language[] = [
 
 export function findLanguage(languageCode: string | undefined): Language | undefined {
   return LANGUAGES.find((language) => language.code === languageCode);
+}
+
+/** Returns the page that holds the user's choice of language, which applies to every page of `item`. */
+export function findLanguageChoicePage(item: LibraryItem): Worksheet | undefined {
+  return item.pages.find(({ speechLanguage }) => speechLanguage !== undefined);
 }

@@ -19,3 +19,9 @@ export interface TextToken {
 }
 
 export const BLANK_TEXT = '___';
+
+/** A paragraph of the current page or, with `wordId`, one of its words. */
+export interface SpeechSelection {
+  paragraphId: string;
+  wordId?: string;
+}
