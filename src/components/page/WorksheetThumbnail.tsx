@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
-import { memo, type ReactElement } from 'react';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -7,7 +8,7 @@ import { downsampleStrokes } from '../../domain/browsing/downsampleStrokes';
 import type { WorksheetContent } from '../../domain/content/types';
 import { getPageMetrics } from '../../domain/geometry/pageMetrics';
 import type { Worksheet } from '../../domain/library/types';
-import { RADIUS } from '../../theme/metrics';
+import { ICON_SIZE, RADIUS } from '../../theme/metrics';
 import { FIXED_WHITE } from '../../theme/palette';
 import { usePalette } from '../../theme/paletteContext';
 import { AnswerGraphics } from './AnswerGraphics';
@@ -31,34 +32,40 @@ export const WorksheetThumbnail = memo(function WorksheetThumbnail({
   includeDrawings = true,
 }: WorksheetThumbnailProps): ReactElement {
   const palette = usePalette();
+  const [missingUri, setMissingUri] = useState<string | null>(null);
   const page = getPageMetrics(worksheet);
   const scale = Math.min(width / page.width, height / page.height);
   const fittedSize = { width: page.width * scale, height: page.height * scale };
   return (
     <View aria-hidden testID="worksheet-thumbnail" style={[styles.box, { width, height }]}>
       <View style={[styles.page, fittedSize]}>
-        <Image
-          source={{ uri: worksheet.thumbnailUri }}
-          recyclingKey={worksheet.id}
-          // The source is a small local file. A cache would retain decoded images and copies of deleted pages.
-          cachePolicy="none"
-          contentFit="fill"
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
+        {missingUri === worksheet.thumbnailUri ? (
+          <View style={[styles.box, StyleSheet.absoluteFill]}>
+            <ImageOff size={ICON_SIZE.bar} color={palette.controlOutline} />
+          </View>
+        ) : (
+          <Image
+            source={{ uri: worksheet.thumbnailUri }}
+            recyclingKey={worksheet.id}
+            // The source is a small local file. A cache would retain decoded images and copies of deleted pages.
+            cachePolicy="none"
+            contentFit="fill"
+            accessibilityLabel=""
+            onError={() => setMissingUri(worksheet.thumbnailUri)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {content && (
+          <AnswerGraphics
+            textBoxes={content.textBoxes}
+            answerFields={content.answerFields}
+            pixelsPerPoint={page.pixelsPerPoint}
+            scale={scale}
+          />
+        )}
+        {includeDrawings && content && content.strokes.length > 0 && (
           <Svg {...fittedSize} viewBox={`0 0 ${page.width} ${page.height}`} style={StyleSheet.absoluteFill}>
-            <AnswerGraphics
-              textBoxes={content.textBoxes}
-              answerFields={content.answerFields}
-              pixelsPerPoint={page.pixelsPerPoint}
-            />
-            {includeDrawings && (
-              <StrokePaths
-                strokes={downsampleStrokes(content.strokes)}
-                pixelsPerPoint={page.pixelsPerPoint}
-              />
-            )}
+            <StrokePaths strokes={downsampleStrokes(content.strokes)} pixelsPerPoint={page.pixelsPerPoint} />
           </Svg>
         )}
         <View style={[styles.outline, { borderColor: palette.surfaceSelected }]} />

@@ -1,4 +1,5 @@
 import type { Folder, LibraryItem, Worksheet } from '../library/types';
+import { isReadableItem } from './getItemStatus';
 
 export const ALL_COLLECTION_ID = 'all';
 const UNFILED_COLLECTION_ID = 'unfiled';
@@ -22,7 +23,7 @@ export interface Collections {
   folders: FolderCollection[];
 }
 
-/** Keeps the order of `folders` and `items`. An item whose folder record is missing is listed in Unfiled. */
+/** Keeps the order of `folders` and `items`.  */
 export function buildCollections(folders: Folder[], items: LibraryItem[]): Collections {
   const unfiled: Collection = { id: UNFILED_COLLECTION_ID, name: 'Unfiled', folder: null, items: [] };
   const collectionsByFolderId = new Map<string | null, FolderCollection>(
@@ -57,9 +58,10 @@ export function getLastUpdateTime({ folder, items }: Collection): number | null 
   return Math.max(items[0].updatedAt, folder?.updatedAt ?? 0);
 }
 
-/** Returns every page, with the items in creation order, so that editing one does not reorder the PDF. */
+/** Returns the readable items' pages in creation order, so that an edit does not reorder the PDF. */
 export function listExportPages(collection: Collection): Worksheet[] {
-  return [...collection.items]
+  return collection.items
+    .filter(isReadableItem)
     .sort((first, second) => first.createdAt - second.createdAt)
     .flatMap((item) => item.pages);
 }

@@ -1,15 +1,23 @@
 import type { LibraryItem } from '../library/types';
 
 export interface ItemStatus {
-  kind: 'recognizing' | 'recognitionFailed' | 'inProgress' | 'complete';
+  kind: 'unreadable' | 'recognizing' | 'recognitionFailed' | 'inProgress' | 'complete';
   /** Short enough for a card's badge. */
   label: string;
   /** For a wide badge and a screen reader. */
   description: string;
 }
 
+export function isReadableItem(item: LibraryItem): boolean {
+  return item.pages.some((page) => !page.isUnreadable);
+}
+
 /** Summarises all pages of `item`. Returns null when recognition has finished and found no answer field. */
-export function getItemStatus({ pages }: LibraryItem): ItemStatus | null {
+export function getItemStatus(item: LibraryItem): ItemStatus | null {
+  const { pages } = item;
+  if (!isReadableItem(item)) {
+    return { kind: 'unreadable', label: "Can't open", description: "Can't be opened" };
+  }
   if (pages.some(({ ocrStatus }) => ocrStatus === 'pending' || ocrStatus === 'running')) {
     return { kind: 'recognizing', label: 'Reading…', description: 'Reading the text…' };
   }

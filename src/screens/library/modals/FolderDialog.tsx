@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ColorSwatches } from '../../../components/ColorSwatches';
+import { getNextFolderColor } from '../../../domain/library/folders';
 import { MAX_FOLDER_NAME_LENGTH } from '../../../domain/library/names';
-import { type Folder, FOLDER_COLOR_KEYS } from '../../../domain/library/types';
+import type { Folder } from '../../../domain/library/types';
 import { useStores } from '../../../hooks/useDependencies';
 import { FOLDER_COLORS } from '../../../theme/palette';
 import { NameDialog } from './NameDialog';
@@ -18,9 +19,7 @@ interface FolderDialogProps {
 
 export function FolderDialog({ folder, onCreate, onClose }: FolderDialogProps): ReactElement {
   const { folders, createFolder, updateFolder } = useStores().libraryStore.getState();
-  const [color, setColor] = useState(
-    folder?.color ?? FOLDER_COLOR_KEYS[folders.length % FOLDER_COLOR_KEYS.length],
-  );
+  const [color, setColor] = useState(folder?.color ?? getNextFolderColor(folders));
 
   async function handleSave(name: string): Promise<void> {
     if (folder) {
