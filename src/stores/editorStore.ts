@@ -35,7 +35,7 @@ interface EditorSession {
 
 export interface EditorState extends EditorSession {
   openItem(itemId: string, worksheetId?: string): Promise<void>;
-  /** Stops speech, saves the edits and releases the content and the histories. */
+  /** Saves the edits and releases the content and the histories. */
   closeItem(): Promise<void>;
   /** Loads the page's content, then makes it current. The Editor's layers stay mounted meanwhile. */
   selectPage(worksheetId: string): Promise<void>;
@@ -94,9 +94,7 @@ export function createEditorStore({ libraryStore, contentStore }: EditorStoreDep
       if (transition.content === content) {
         return;
       }
-      contentStore.getState().editContent(worksheetId, () => transition.content);
-      // The content store refuses an edit that exceeds the size limit of a page.
-      const isAccepted = contentStore.getState().openContents[worksheetId] !== content;
+      const isAccepted = contentStore.getState().editContent(worksheetId, () => transition.content);
       if (isAccepted) {
         set({ histories: { ...get().histories, [worksheetId]: transition.history } });
       }
@@ -141,7 +139,12 @@ export function createEditorStore({ libraryStore, contentStore }: EditorStoreDep
         }
         const pageIndex = pages.findIndex(({ id }) => id === worksheetId);
         await get().selectPage((pages[pageIndex + 1] ?? pages[pageIndex - 1]).id);
-        await libraryStore.getState().deletePage(itemId, worksheetId);
+        try {
+          await libraryStore.getState().deletePage(itemId, worksheetId);
+        } catch (error) {
+          await get().selectPage(worksheetId);
+          throw error;
+        }
       },
 
       setMode(mode) {

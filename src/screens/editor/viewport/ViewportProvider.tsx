@@ -4,6 +4,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 import { getPageMetrics } from '../../../domain/geometry/pageMetrics';
 import type { ImageRect, Size } from '../../../domain/geometry/types';
+import type { Worksheet } from '../../../domain/library/types';
 import { clampPan, type ViewportLayout } from '../../../domain/viewport/viewportLimits';
 import {
   adaptTransform,
@@ -13,7 +14,6 @@ import {
   getRevealingTransform,
 } from '../../../domain/viewport/viewportNavigation';
 import type { ViewportTransform } from '../../../domain/viewport/viewportTransform';
-import { useCurrentWorksheet } from '../../../hooks/useCurrentPage';
 import { SPACING } from '../../../theme/metrics';
 import { useIsWideWindow } from '../../../theme/useIsWideWindow';
 import { readTransform, useTransformValues, writeTransform } from './transformValues';
@@ -50,6 +50,7 @@ function animateState(state: SettledState, transform: ViewportTransform): Settle
 }
 
 interface ViewportProviderProps {
+  worksheet: Worksheet;
   size: Size;
   topInset: number;
   bottomInset: number;
@@ -58,12 +59,13 @@ interface ViewportProviderProps {
 
 /** Owns the zoom and pan of the current page. */
 export function ViewportProvider({
+  worksheet,
   size,
   topInset,
   bottomInset,
   children,
 }: ViewportProviderProps): ReactElement {
-  const { id: worksheetId, imageWidth, imageHeight } = useCurrentWorksheet();
+  const { id: worksheetId, imageWidth, imageHeight } = worksheet;
   const margin = useIsWideWindow() ? SPACING.lg : SPACING.sm;
   const page = useMemo(() => getPageMetrics({ imageWidth, imageHeight }), [imageWidth, imageHeight]);
   const layout = useMemo(

@@ -1,0 +1,38 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SHADOW } from '../../../theme/metrics';
+import { FIXED_WHITE } from '../../../theme/palette';
+import { PageLayer } from './PageLayer';
+
+interface PageImageProps {
+  imageUri: string;
+  onError: () => void;
+}
+
+/** The picture on white paper. Without the picture, the paper still shows the answers. */
+export function PageImage({ imageUri, onError }: PageImageProps): ReactElement {
+  // Decoded at full size to stay sharp under zoom, and uncached so that only one page is in memory.
+  return (
+    <PageLayer>
+      <View testID="page-image" style={styles.paper}>
+        <Image
+          key={imageUri}
+          source={{ uri: imageUri }}
+          accessibilityLabel="Worksheet page"
+          contentFit="fill"
+          allowDownscaling={false}
+          cachePolicy="none"
+          onError={onError}
+          style={styles.image}
+        />
+      </View>
+    </PageLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { flex: 1, backgroundColor: FIXED_WHITE, boxShadow: SHADOW.page },
+  image: { flex: 1 },
+});
