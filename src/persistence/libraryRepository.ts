@@ -1,4 +1,3 @@
-import { computeAnswerProgress } from '../domain/answers/computeAnswerProgress';
 import type { WorksheetContent } from '../domain/content/types';
 import { sortFolders } from '../domain/library/folders';
 import { buildItem, buildItems } from '../domain/library/items';
@@ -8,6 +7,7 @@ import type { FileStorage } from '../services/fileStorage';
 import type { IdGenerator } from '../services/idGenerator';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import type { ContentRepository } from './content/contentRepository';
+import { summarizeContent } from './content/summarizeContent';
 import { collectRecordIds, createDeletionJournal } from './deletionJournal';
 import { ignoreError } from './ignoreError';
 import { extractIds } from './keys';
@@ -81,7 +81,7 @@ export function createLibraryRepository(dependencies: RepositoryDependencies): L
     const pages: Worksheet[] = [];
     for (const draft of drafts) {
       const content = await draft.loadContent();
-      const record = { ...draft.record, answerProgress: computeAnswerProgress(content) };
+      const record = { ...draft.record, ...summarizeContent(content) };
       await draft.writeFiles();
       await contentRepository.writeContent(record.id, content);
       await worksheetTable.writeRecord(record);

@@ -18,6 +18,20 @@ export function getPageFileUri(
   return fileStorage.getFileUri(getPageFileLocation(directory, worksheetId));
 }
 
+export async function hasPageFile(
+  fileStorage: FileStorage,
+  directory: PageDirectory,
+  worksheetId: string,
+): Promise<boolean> {
+  return (await fileStorage.getByteCount(getPageFileUri(fileStorage, directory, worksheetId))) !== null;
+}
+
+/** Returns the total size of all page images and thumbnails in bytes. */
+export async function measurePageFiles(fileStorage: FileStorage): Promise<number> {
+  const fileLists = await Promise.all(PAGE_DIRECTORIES.map((directory) => fileStorage.listFiles(directory)));
+  return fileLists.flat().reduce((byteCount, file) => byteCount + file.byteCount, 0);
+}
+
 /** URIs are never stored, because the path of the document directory changes with iOS app updates. */
 export function resolvePageUris(fileStorage: FileStorage, record: WorksheetRecord): Worksheet {
   return {
@@ -42,8 +56,8 @@ export async function copyPageFiles(
   targetId: string,
 ): Promise<void> {
   for (const directory of PAGE_DIRECTORIES) {
-    const sourceUri = getPageFileUri(fileStorage, directory, sourceId);
-    if ((await fileStorage.getByteCount(sourceUri)) !== null) {
+    if (await hasPageFile(fileStorage, directory, sourceId)) {
+      const sourceUri = getPageFileUri(fileStorage, directory, sourceId);
       await fileStorage.copyFile(sourceUri, getPageFileLocation(directory, targetId));
     }
   }

@@ -37,10 +37,10 @@ export const worksheetEntries = {
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   answerProgress: v.optional(v.object({ answeredCount: v.number(), totalCount: v.number() })),
+  contentByteCount: v.optional(v.number()),
   speechLanguage: v.optional(v.string()),
   recognitionAttemptCount: v.optional(v.number()),
   originId: v.optional(v.string()),
-  isRecovered: v.optional(v.boolean()),
 } satisfies SchemaEntries<Omit<Worksheet, 'id' | 'imageUri' | 'thumbnailUri' | 'isUnreadable'>>;
 
 const groupEntries = {

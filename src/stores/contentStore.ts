@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { computeAnswerProgress } from '../domain/answers/computeAnswerProgress';
 import type { WorksheetContent } from '../domain/content/types';
 import { findItemOfWorksheet, getNextUpdateTime } from '../domain/library/items';
 import { createAutosaveTimer } from '../persistence/autosaveTimer';
 import { assertContentStorable } from '../persistence/content/contentFormat';
+import { summarizeContent } from '../persistence/content/summarizeContent';
 import { ignoreError } from '../persistence/ignoreError';
 import { StorageFullError } from '../services/storageFullError';
 import { describeSaveError } from './describeSaveError';
@@ -59,7 +59,7 @@ async function saveContent(
   if (item) {
     await context.contentRepository.writeContent(worksheetId, content);
     await updateWorksheet(context, worksheetId, {
-      answerProgress: computeAnswerProgress(content),
+      ...summarizeContent(content),
       ...(isUserEdit && { updatedAt: getNextUpdateTime(item) }),
     });
   }
@@ -74,10 +74,10 @@ async function repairDerivedRecords(
   const item = findItemOfWorksheet(context.getLibrary().items, worksheetId);
   const worksheet = item?.pages.find((page) => page.id === worksheetId);
   if (worksheet) {
-    const answerProgress = computeAnswerProgress(content);
+    const summary = summarizeContent(content);
     const hasSearchTextChanged = await context.contentRepository.updateSearchText(worksheetId, content);
-    if (hasSearchTextChanged || !shallow(answerProgress, worksheet.answerProgress)) {
-      await updateWorksheet(context, worksheetId, { answerProgress });
+    if (hasSearchTextChanged || !shallow(summary.answerProgress, worksheet.answerProgress)) {
+      await updateWorksheet(context, worksheetId, summary);
     }
   }
 }

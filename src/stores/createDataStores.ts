@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { createContentRepository } from '../persistence/content/contentRepository';
 import { createLibraryRepository } from '../persistence/libraryRepository';
+import { createBackupStore, type BackupServices, type BackupStore } from './backupStore';
 import { createContentStore, type ContentStore } from './contentStore';
 import type { DataContext, DataServices } from './library/dataContext';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
@@ -11,10 +12,11 @@ export interface DataStores {
   settingsStore: SettingsStore;
   libraryStore: LibraryStore;
   contentStore: ContentStore;
+  backupStore: BackupStore;
 }
 
 /** Creates the stores that own stored data. */
-export function createDataStores(services: DataServices): DataStores {
+export function createDataStores(services: DataServices & BackupServices): DataStores {
   const contentRepository = createContentRepository(services.keyValueStorage);
   const context: DataContext = {
     ...services,
@@ -32,5 +34,6 @@ export function createDataStores(services: DataServices): DataStores {
     settingsStore: createSettingsStore(services),
     libraryStore,
     contentStore,
+    backupStore: createBackupStore(context, services),
   };
 }

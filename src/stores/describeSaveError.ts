@@ -1,7 +1,6 @@
 import { formatByteCount } from '../domain/formatting/formatByteCount';
 import {
   LimitExceededError,
-  MAX_ARCHIVE_BYTE_COUNT,
   MAX_ARCHIVE_ENTRY_BYTE_COUNT,
   MAX_WORKSHEET_COUNT,
   type LimitName,
@@ -10,7 +9,7 @@ import { UnreadableValueError } from '../persistence/storedValue';
 import type { ToastMessage } from '../services/notifier';
 import { StorageFullError } from '../services/storageFullError';
 
-const LIMIT_MESSAGES: Record<LimitName, Omit<ToastMessage, 'kind'>> = {
+const LIMIT_MESSAGES: Record<LimitName, { title: string; detail: string }> = {
   worksheetCount: {
     title: 'Your library is full',
     detail: `It holds up to ${MAX_WORKSHEET_COUNT.toLocaleString('en-GB')} pages. Delete some worksheets to add more.`,
@@ -23,13 +22,9 @@ const LIMIT_MESSAGES: Record<LimitName, Omit<ToastMessage, 'kind'>> = {
     title: 'This backup is too large',
     detail: `One of the files in it is over ${formatByteCount(MAX_ARCHIVE_ENTRY_BYTE_COUNT)}.`,
   },
-  archiveByteCount: {
-    title: 'This backup is too large',
-    detail: `A backup holds up to ${formatByteCount(MAX_ARCHIVE_BYTE_COUNT)}. Export old worksheets as PDFs, delete them and back up again.`,
-  },
 };
 
-export function describeSaveError(error: unknown): ToastMessage {
+export function describeSaveError(error: unknown): Required<ToastMessage> {
   if (error instanceof StorageFullError) {
     return { kind: 'error', title: 'Not enough space', detail: 'Free up some space on this device.' };
   }

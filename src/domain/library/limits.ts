@@ -6,14 +6,10 @@ export const MAX_VALUE_BYTE_COUNT = 1_800_000;
 
 export const MAX_ARCHIVE_ENTRY_BYTE_COUNT = 20_000_000;
 
-/** Offsets in a zip file without the Zip64 extension have 32 bits. */
-export const MAX_ARCHIVE_BYTE_COUNT = 4_000_000_000;
-
 const LIMITS = {
   worksheetCount: MAX_WORKSHEET_COUNT,
   valueByteCount: MAX_VALUE_BYTE_COUNT,
   archiveEntryByteCount: MAX_ARCHIVE_ENTRY_BYTE_COUNT,
-  archiveByteCount: MAX_ARCHIVE_BYTE_COUNT,
 };
 
 export type LimitName = keyof typeof LIMITS;

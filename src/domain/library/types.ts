@@ -33,14 +33,14 @@ export interface Worksheet {
   updatedAt: number;
   /** Copied from the content on each save, so that the Library shows it without reading content. */
   answerProgress?: AnswerProgress;
+  /** The stored size of the content, copied on each save. */
+  contentByteCount?: number;
   /** ISO 639-1 code that the user chose when offered the page's language. Absent until they choose. */
   speechLanguage?: string;
   /** The number of recognition jobs that started and did not finish. */
   recognitionAttemptCount?: number;
   /** Set on a restored worksheet: the id of the worksheet that was first backed up. */
   originId?: string;
-  /** Set when the record was lost and has been rebuilt from the page image. */
-  isRecovered?: boolean;
   /** Set on the placeholder for a record that is damaged or from a newer version. It can only be deleted. */
   isUnreadable?: boolean;
 }

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import type { AnswerField, Stroke, TextBlock, TextBox, WorksheetContent } from '../../domain/content/types';
 import type { ImagePoint } from '../../domain/geometry/types';
 import { assertWithinLimit } from '../../domain/library/limits';
+import { memoizeByIdentity } from '../../domain/memoizeByIdentity';
 import { parseValue, SCHEMA_VERSION } from '../storedValue';
 import {
   answerFieldSchema,
@@ -28,20 +29,6 @@ const textEncoder = new TextEncoder();
 
 /** The polylines that loaded strokes were decoded from, so that the first edit does not encode them again. */
 const loadedPolylines = new WeakMap<ImagePoint[], string>();
-
-function memoizeByIdentity<Input extends object, Output>(
-  computeOutput: (input: Input) => Output,
-): (input: Input) => Output {
-  const outputs = new WeakMap<Input, Output>();
-  return (input) => {
-    let output = outputs.get(input);
-    if (output === undefined) {
-      output = computeOutput(input);
-      outputs.set(input, output);
-    }
-    return output;
-  };
-}
 
 function buildFragment<Input>(schema: v.GenericSchema<Input>, input: Input): JsonFragment {
   const json = JSON.stringify(v.parse(schema, input));
@@ -87,16 +74,20 @@ const strokeEncoder = createListEncoder(({ tool, color, width, z, points }: Stro
   buildFragment(strokeSchema, [tool, color, width, z, loadedPolylines.get(points) ?? encodePolyline(points)]),
 );
 
+/** Returns an upper bound for the stored size in bytes, within ENVELOPE_BYTE_COUNT of it. */
+export function measureContent(content: WorksheetContent): number {
+  return (
+    ENVELOPE_BYTE_COUNT +
+    encodeTextBlocks(content.textBlocks).byteCount +
+    answerFieldEncoder.getByteCount(content.answerFields) +
+    textBoxEncoder.getByteCount(content.textBoxes) +
+    strokeEncoder.getByteCount(content.strokes)
+  );
+}
+
 /** Throws LimitExceededError for content that is too large to store, and another error for an invalid number. */
 export function assertContentStorable(content: WorksheetContent): void {
-  assertWithinLimit(
-    'valueByteCount',
-    ENVELOPE_BYTE_COUNT +
-      encodeTextBlocks(content.textBlocks).byteCount +
-      answerFieldEncoder.getByteCount(content.answerFields) +
-      textBoxEncoder.getByteCount(content.textBoxes) +
-      strokeEncoder.getByteCount(content.strokes),
-  );
+  assertWithinLimit('valueByteCount', measureContent(content));
 }
 
 export function serializeContent(content: WorksheetContent): string {
@@ -116,10 +107,10 @@ export function parseContent(worksheetId: string, json: string): WorksheetConten
   const stored = parseValue(contentSchema, json);
   return {
     textBlocks: stored.textBlocks.map(([kind, parentIndex, text, x, y, w, h], order) => ({
-      id: `${worksheetId}:block:${order}`,
+      id: `block-${order}`,
       worksheetId,
       kind,
-      parentId: parentIndex === NO_PARENT_INDEX ? null : `${worksheetId}:block:${parentIndex}`,
+      parentId: parentIndex === NO_PARENT_INDEX ? null : `block-${parentIndex}`,
       text,
       x,
       y,

@@ -1,7 +1,7 @@
 import { buildItem } from '../../domain/library/items';
 import type { WorksheetRecord } from '../../domain/library/types';
 import { ignoreError } from '../../persistence/ignoreError';
-import { getPageFileUri, listPageImageIds, resolvePageUris } from '../../persistence/pageFiles';
+import { getPageFileUri, hasPageFile, listPageImageIds, resolvePageUris } from '../../persistence/pageFiles';
 import type { DataContext } from './dataContext';
 import { publishItem } from './itemActions';
 import { writeThumbnail } from './stagedPages';
@@ -22,7 +22,7 @@ export async function recoverOrphanImage(context: DataContext, id: string): Prom
   const { fileStorage, imageManipulator } = context;
   const imageUri = getPageFileUri(fileStorage, 'pages', id);
   const { width, height } = await imageManipulator.readImageSize(imageUri);
-  if ((await fileStorage.getByteCount(getPageFileUri(fileStorage, 'thumbnails', id))) === null) {
+  if (!(await hasPageFile(fileStorage, 'thumbnails', id))) {
     await writeThumbnail(context, id, imageUri).catch(ignoreError);
   }
   const content = await context.readContent(id).catch(ignoreError);
@@ -36,7 +36,6 @@ export async function recoverOrphanImage(context: DataContext, id: string): Prom
     ocrStatus: content?.textBlocks.length === 0 ? 'pending' : 'done',
     createdAt: now,
     updatedAt: now,
-    isRecovered: true,
   };
   // On a full disk the page is still shown, and the next launch recovers it again.
   await context.libraryRepository.writeWorksheet(record).catch(ignoreError);
