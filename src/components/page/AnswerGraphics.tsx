@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { buildTickPath } from '../../domain/answers/buildTickPath';
 import type { AnswerField, TextBox } from '../../domain/content/types';
 import { expandRect } from '../../domain/geometry/rects';
+import type { ImageRect } from '../../domain/geometry/types';
 import { getRectStyle } from './getRectStyle';
 import { TextBoxLines } from './TextBoxLines';
 
@@ -14,6 +15,8 @@ interface AnswerGraphicsProps {
   pixelsPerPoint: number;
   /** Layout points in one image pixel. */
   scale: number;
+  /** Limits the text to the lines in this part of the page. */
+  region?: ImageRect;
 }
 
 const Tick = memo(function Tick({ field, scale }: { field: AnswerField; scale: number }): ReactElement {
@@ -41,11 +44,18 @@ export function AnswerGraphics({
   answerFields,
   pixelsPerPoint,
   scale,
+  region,
 }: AnswerGraphicsProps): ReactElement {
   return (
-    <View aria-hidden style={styles.layer}>
+    <View style={styles.layer}>
       {textBoxes.map((textBox) => (
-        <TextBoxLines key={textBox.id} textBox={textBox} pixelsPerPoint={pixelsPerPoint} scale={scale} />
+        <TextBoxLines
+          key={textBox.id}
+          textBox={textBox}
+          pixelsPerPoint={pixelsPerPoint}
+          scale={scale}
+          region={region}
+        />
       ))}
       {answerFields
         .filter((field) => field.isChecked)

@@ -1,0 +1,125 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Radical from 'lucide-react-native/icons/radical';
+import SquareX from 'lucide-react-native/icons/square-x';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../../components/ActionButton';
+import { ToolbarButton } from '../../../components/ToolbarButton';
+import { useStores } from '../../../hooks/useDependencies';
+import { MIN_TOUCH_TARGET, SPACING } from '../../../theme/metrics';
+import { ReadQuestionsSwitch } from '../answering/ReadQuestionsSwitch';
+import { FrameButtons } from './FrameButtons';
+import { SymbolRow } from './SymbolRow';
+import { FontSizeControl, FontSizeValue, TextColorControl } from './TextStyleControls';
+import { useHasTypedText, useTextEditing } from './useTextEditing';
+
+function StylePanel(): ReactElement {
+  return (
+    <View style={styles.panel}>
+      <View style={styles.row}>
+        <FontSizeControl style={styles.fill} />
+        <FontSizeValue />
+      </View>
+      <TextColorControl />
+    </View>
+  );
+}
+
+function MorePanel(): ReactElement {
+  const { speakTextBox, duplicateTextBox } = useStores().textEditingStore.getState();
+  const buttonProps = {
+    variant: 'tinted',
+    shape: 'pill',
+    isDisabled: !useHasTypedText(),
+    style: styles.fill,
+  } as const;
+  return (
+    <>
+      <ReadQuestionsSwitch />
+      <View style={[styles.panel, styles.row]}>
+        <ActionButton {...buttonProps} icon={Volume2} label="Read aloud" onPress={speakTextBox} />
+        <ActionButton {...buttonProps} icon={Copy} label="Duplicate" onPress={duplicateTextBox} />
+      </View>
+      <FrameButtons />
+    </>
+  );
+}
+
+const PANELS = [
+  { label: 'Style', icon: ALargeSmall, Content: StylePanel },
+  { label: 'Symbols', icon: Radical, Content: SymbolRow },
+  { label: 'Options', icon: Ellipsis, Content: MorePanel },
+];
+
+/** The options of the selection in a narrow window: one row of buttons, three of which open a panel above it. */
+export function CompactTextOptions(): ReactElement {
+  const { dismissField, deleteTextBox, clearSelection } = useStores().textEditingStore.getState();
+  const [openPanel, setOpenPanel] = useState<(typeof PANELS)[number] | null>(null);
+  const hasTextBox = useTextEditing((state) => state.textBox !== null);
+  const hasField = useTextEditing((state) => state.group !== null);
+  const hasTypedText = useHasTypedText();
+  return (
+    <View>
+      {hasTextBox && openPanel && <openPanel.Content />}
+      {!hasTextBox && <ReadQuestionsSwitch />}
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={styles.buttons}
+      >
+        {PANELS.map((panel) => (
+          <ToolbarButton
+            key={panel.label}
+            role="switch"
+            icon={panel.icon}
+            label={panel.label}
+            isActive={hasTextBox && panel === openPanel}
+            isDisabled={!hasTextBox}
+            onPress={() => setOpenPanel(panel === openPanel ? null : panel)}
+            style={styles.button}
+          />
+        ))}
+        {hasField && !hasTypedText ? (
+          <ToolbarButton
+            icon={SquareX}
+            label="Not a blank"
+            onPress={dismissField}
+            style={styles.wideButton}
+          />
+        ) : (
+          <ToolbarButton
+            icon={Trash2}
+            label="Delete"
+            inactiveColor="errorLabel"
+            onPress={deleteTextBox}
+            style={styles.wideButton}
+          />
+        )}
+        <ToolbarButton
+          icon={Check}
+          label="Done"
+          inactiveColor="tint"
+          onPress={clearSelection}
+          style={styles.button}
+        />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
+  buttons: { flexGrow: 1, paddingHorizontal: SPACING.xs, paddingVertical: 2 },
+  button: { flexGrow: 1, minWidth: 56, minHeight: MIN_TOUCH_TARGET },
+  // Both labels fit this width, so the row does not shift at the first keystroke.
+  wideButton: { flexGrow: 1, minWidth: 80, minHeight: MIN_TOUCH_TARGET },
+});
