@@ -17,11 +17,10 @@ interface EditorModalProps {
 }
 
 export function EditorModal({ name, item, onClose }: EditorModalProps): ReactElement {
-  const { editorStore, textEditingStore } = useStores();
+  const { textEditingStore } = useStores();
 
   function handleShowEmptyField(): void {
     onClose();
-    editorStore.getState().setMode('text');
     void textEditingStore.getState().selectFirstEmptyAnswer();
   }
 

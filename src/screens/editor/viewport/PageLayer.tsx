@@ -15,7 +15,11 @@ export function PageLayer({ children }: { children: ReactNode }): ReactElement {
   });
   const sizeStyle = { width: page.width * layoutScale, height: page.height * layoutScale };
   return (
-    <Animated.View pointerEvents="box-none" style={[styles.layer, sizeStyle, transformStyle]}>
+    <Animated.View
+      testID="page-layer"
+      pointerEvents="box-none"
+      style={[styles.layer, sizeStyle, transformStyle]}
+    >
       <PaletteContext value={LIGHT_PALETTE}>{children}</PaletteContext>
     </Animated.View>
   );
