@@ -62,7 +62,7 @@ function restrictImports(...patterns) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'coverage', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'coverage', 'generated', 'test-results']),
   expoConfig,
   {
     // tsc checks imported names, and these rules parse every dependency to do the same.

@@ -25,6 +25,7 @@ type ForwardedProps = Pick<
 
 interface ListRowProps extends ForwardedProps {
   title: string;
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** Secondary text at the right edge. */
   value?: string;
@@ -45,6 +46,7 @@ interface ListRowProps extends ForwardedProps {
 
 export function ListRow({
   title,
+  maxTitleLineCount,
   subtitle,
   value,
   icon: Icon,
@@ -66,7 +68,11 @@ export function ListRow({
       {leading}
       {Icon && <Icon size={ICON_SIZE.row} color={palette[colors.icon]} />}
       <View style={styles.texts}>
-        <AppText variant={subtitle === undefined ? 'row' : 'rowTitle'} color={colors.title}>
+        <AppText
+          variant={subtitle === undefined ? 'row' : 'rowTitle'}
+          color={colors.title}
+          numberOfLines={maxTitleLineCount}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

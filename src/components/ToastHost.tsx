@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -15,6 +15,8 @@ import { AppText } from './AppText';
 
 /** Keeps a toast below the header, whose buttons stay usable. */
 const HEADER_CLEARANCE = 68;
+/** Longer than the library's 4 s default, for slow readers. */
+const TOAST_DURATION_MS = 6000;
 
 const TOAST_ICONS: Record<ToastKind, LucideIcon> = { success: CircleCheck, info: Info, error: CircleAlert };
 
@@ -26,6 +28,15 @@ interface ToastCardProps {
 function ToastCard({ kind, toast }: ToastCardProps): ReactElement | null {
   const palette = usePalette();
   const Icon = TOAST_ICONS[kind];
+
+  // A toast inside a modal would close with it, so it moves to the host below.
+  const handleUnmount = useEffectEvent(() => {
+    if (toast.isVisible) {
+      Toast.show({ type: kind, text1: toast.text1, text2: toast.text2 });
+    }
+  });
+  useEffect(() => () => handleUnmount(), []);
+
   // The library keeps a hidden toast mounted off screen, where a screen reader would still reach it.
   if (!toast.isVisible) {
     return null;
@@ -57,7 +68,13 @@ const TOAST_CONFIG: ToastConfig = {
 /** Draws the Notifier's toasts. The most recently mounted host receives them. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      visibilityTime={TOAST_DURATION_MS}
+      topOffset={insets.top + HEADER_CLEARANCE}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,10 @@
 import { createContext, use } from 'react';
 
-import type { DeviceViews, Services } from '../services/services';
+import type { Capabilities, DeviceViews, Services } from '../services/services';
 import type { Stores } from '../stores/createStores';
 
 /** What an entry point hands to App. */
-export interface Dependencies {
-  services: Services;
-  deviceViews: DeviceViews;
+export interface Dependencies extends Capabilities {
   stores: Stores;
 }
 

@@ -1,9 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PageDestination } from '../domain/capture/types';
 import type { PickedFile } from '../services/filePicker';
-
-/** Where new pages are saved: as a new item in a folder (null for Unfiled), or at the end of an item. */
-export type PageDestination = { folderId: string | null } | { itemId: string };
 
 export type AppRouteParams = {
   Library: undefined;

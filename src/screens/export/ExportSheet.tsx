@@ -20,7 +20,13 @@ interface ExportSheetProps {
   onShowEmptyField?: () => void;
 }
 
-export function ExportSheet({ title, pages, onClose, onShowEmptyField }: ExportSheetProps): ReactElement {
+/** The sheet alone, for a flow that already has a ModalLayer. */
+export function ExportSheetContent({
+  title,
+  pages,
+  onClose,
+  onShowEmptyField,
+}: ExportSheetProps): ReactElement {
   const { contentStore, exportStore, settingsStore } = useStores();
   const paperFormat = getPaperFormat(useServices().localeProvider.getLocale().regionCode);
   const [pageSize, setPageSize] = useState<PageSizeOption>(paperFormat);
@@ -42,41 +48,47 @@ export function ExportSheet({ title, pages, onClose, onShowEmptyField }: ExportS
   });
 
   return (
-    <ModalLayer onClose={onClose}>
-      <Sheet
-        title="Export"
-        onClose={onClose}
-        footer={<ExportFooter pageCount={pages.length} onCreate={handleCreate} />}
-      >
-        <ExportSummary
-          title={title}
-          pages={pages}
-          includeDrawings={includeDrawings}
-          onShowEmptyField={onShowEmptyField}
+    <Sheet
+      title="Export"
+      onClose={onClose}
+      footer={<ExportFooter pageCount={pages.length} onCreate={handleCreate} />}
+    >
+      <ExportSummary
+        title={title}
+        pages={pages}
+        includeDrawings={includeDrawings}
+        onShowEmptyField={onShowEmptyField}
+      />
+      <ListGroup>
+        <SwitchRow
+          title="Include drawings"
+          value={includeDrawings}
+          onValueChange={setIncludeDrawings}
+          isDisabled={isRunning}
         />
-        <ListGroup>
-          <SwitchRow
-            title="Include drawings"
-            value={includeDrawings}
-            onValueChange={setIncludeDrawings}
-            isDisabled={isRunning}
-          />
-        </ListGroup>
-        <ListGroup heading="Page size">
-          <ListRow
-            title="Fit to image"
-            isChecked={pageSize === 'fit'}
-            isDisabled={isRunning}
-            onPress={() => setPageSize('fit')}
-          />
-          <ListRow
-            title={paperFormat}
-            isChecked={pageSize !== 'fit'}
-            isDisabled={isRunning}
-            onPress={() => setPageSize(paperFormat)}
-          />
-        </ListGroup>
-      </Sheet>
+      </ListGroup>
+      <ListGroup heading="Page size">
+        <ListRow
+          title="Fit to image"
+          isChecked={pageSize === 'fit'}
+          isDisabled={isRunning}
+          onPress={() => setPageSize('fit')}
+        />
+        <ListRow
+          title={paperFormat}
+          isChecked={pageSize !== 'fit'}
+          isDisabled={isRunning}
+          onPress={() => setPageSize(paperFormat)}
+        />
+      </ListGroup>
+    </Sheet>
+  );
+}
+
+export function ExportSheet(props: ExportSheetProps): ReactElement {
+  return (
+    <ModalLayer onClose={props.onClose}>
+      <ExportSheetContent {...props} />
     </ModalLayer>
   );
 }
