@@ -1,0 +1,57 @@
+import { createDeviceFilePicker } from '../src/services/device/filePicker';
+import { createDeviceHapticFeedback } from '../src/services/device/hapticFeedback';
+import { createDeviceIdGenerator } from '../src/services/device/idGenerator';
+import { createImageProcessorHost } from '../src/services/device/imageProcessing/createImageProcessorHost';
+import { createProcessorBridge } from '../src/services/device/imageProcessing/createProcessorBridge';
+import { createDeviceImageProcessor } from '../src/services/device/imageProcessor';
+import { createDeviceLocaleProvider } from '../src/services/device/localeProvider';
+import { createDeviceNotifier } from '../src/services/device/notifier';
+import type { Capabilities } from '../src/services/services';
+import { createPreviewCamera } from './standIns/camera';
+import { createPreviewCameraView } from './standIns/createPreviewCameraView';
+import { createPreviewFileSharer } from './standIns/fileSharer';
+import { createPreviewFileStorage } from './standIns/fileStorage';
+import { createPreviewImageManipulator } from './standIns/imageManipulator';
+import { createPreviewKeyboardObserver } from './standIns/keyboardObserver';
+import { createPreviewKeyValueStorage } from './standIns/keyValueStorage';
+import { createPreviewNativeAppearance } from './standIns/nativeAppearance';
+import { createPreviewPdfGenerator } from './standIns/pdfGenerator';
+import { createPreviewPhotoPicker } from './standIns/photoPicker';
+import { PreviewPullDownMenu } from './standIns/PreviewPullDownMenu';
+import { createPreviewShareReceiver } from './standIns/shareReceiver';
+import { createPreviewSpeechSynthesizer } from './standIns/speechSynthesizer';
+import { createPreviewTextRecognizer } from './standIns/textRecognizer';
+
+/** Uses the device adapters that run unchanged in a browser, and stand-ins for the rest. */
+export async function createPreviewServices(parameters: URLSearchParams): Promise<Capabilities> {
+  const fileStorage = await createPreviewFileStorage();
+  const idGenerator = createDeviceIdGenerator();
+  const bridge = createProcessorBridge();
+  return {
+    services: {
+      camera: createPreviewCamera(parameters),
+      filePicker: createDeviceFilePicker(),
+      fileSharer: createPreviewFileSharer(),
+      fileStorage,
+      hapticFeedback: createDeviceHapticFeedback(),
+      idGenerator,
+      imageManipulator: createPreviewImageManipulator(),
+      imageProcessor: createDeviceImageProcessor({ bridge, fileStorage, idGenerator }),
+      keyboardObserver: createPreviewKeyboardObserver(parameters),
+      keyValueStorage: createPreviewKeyValueStorage(),
+      localeProvider: createDeviceLocaleProvider(),
+      nativeAppearance: createPreviewNativeAppearance(),
+      notifier: createDeviceNotifier(),
+      pdfGenerator: createPreviewPdfGenerator(parameters),
+      photoPicker: createPreviewPhotoPicker(),
+      shareReceiver: createPreviewShareReceiver(),
+      speechSynthesizer: createPreviewSpeechSynthesizer(parameters),
+      textRecognizer: createPreviewTextRecognizer(parameters),
+    },
+    deviceViews: {
+      CameraPreview: createPreviewCameraView(parameters),
+      ImageProcessorHost: createImageProcessorHost(bridge),
+      PullDownMenu: PreviewPullDownMenu,
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '../src/App';
+import { createStores } from '../src/stores/createStores';
+import { createPreviewServices } from './createPreviewServices';
+import { seedLibrary } from './sampleLibrary/seedLibrary';
+import { enableStorageFault } from './standIns/storageFault';
+
+async function main(): Promise<void> {
+  const parameters = new URLSearchParams(window.location.search);
+  const { services, deviceViews } = await createPreviewServices(parameters);
+  await seedLibrary(parameters.get('library'), services);
+  enableStorageFault(parameters);
+  const dependencies = { services, deviceViews, stores: createStores(services) };
+  registerRootComponent(() => <App dependencies={dependencies} />);
+}
+
+void main();

@@ -1,0 +1,26 @@
+import { createDevicePdfGenerator } from '../../src/services/device/pdfGenerator';
+import type { PdfGenerator } from '../../src/services/pdfGenerator';
+import type { PrintRequest } from '../server/createSupportServer';
+import { SUPPORT_SERVER_ORIGIN } from './supportServerOrigin';
+
+/** Prints through headless Chromium. `pdfGenerator=error` rejects and `pdfGenerator=pending` never settles. */
+export function createPreviewPdfGenerator(parameters: URLSearchParams): PdfGenerator {
+  const variant = parameters.get('pdfGenerator');
+  return {
+    ...createDevicePdfGenerator(),
+    async printHtml(html, paperSize) {
+      if (variant === 'error') {
+        throw new Error('printHtml failed because of pdfGenerator=error');
+      }
+      if (variant === 'pending') {
+        return new Promise(() => undefined);
+      }
+      const body = JSON.stringify({ html, paperSize } satisfies PrintRequest);
+      const response = await fetch(`${SUPPORT_SERVER_ORIGIN}/print`, { method: 'POST', body });
+      if (!response.ok) {
+        throw new Error(`POST /print returned status ${response.status}`);
+      }
+      return URL.createObjectURL(await response.blob());
+    },
+  };
+}
