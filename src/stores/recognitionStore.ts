@@ -104,7 +104,7 @@ export function createRecognitionStore(dependencies: RecognitionDependencies): R
     const words = blocks.flatMap((block) => block.lines).flatMap((line) => line.words);
     // Without fields the page is still read aloud, and text boxes are placed by a tap.
     const answerFields = await imageProcessor.detectAnswerFields(imageUri, words).catch(() => []);
-    const textBlocks = buildTextBlocks(id, blocks);
+    const textBlocks = buildTextBlocks(id, blocks, answerFields);
     await contentStore.getState().updateContent(id, (content) => ({
       ...content,
       textBlocks,

@@ -6,7 +6,7 @@ import { isSameRow, sortTopToBottom } from '../recognition/rows';
 import { findItemNumber } from '../recognition/textPatterns';
 
 /** In line heights. Text further to the right of a field is in another column. */
-const MAX_FOLLOWING_TEXT_GAP = 1.3;
+const MAX_ADJACENT_TEXT_GAP = 1.3;
 
 /** Compares with the line's nearest word, because the rectangle of a skewed line reaches into other rows. */
 export function isOnLine(rect: ImageRect, line: ParagraphLine): boolean {
@@ -17,10 +17,19 @@ export function isOnLine(rect: ImageRect, line: ParagraphLine): boolean {
   return isSameRow(rect, findNearestRect(fullHeightWords, getRectCenter(rect), Infinity) ?? line);
 }
 
-function isDirectlyAfter(rect: ImageRect, line: ParagraphLine): boolean {
-  return (
-    -getHorizontalOverlap(rect, line) <= MAX_FOLLOWING_TEXT_GAP * line.h && findItemNumber(line.text) === null
+function isAdjacent(rect: ImageRect, line: ParagraphLine): boolean {
+  return -getHorizontalOverlap(rect, line) <= MAX_ADJACENT_TEXT_GAP * line.h;
+}
+
+/** Returns the lines on the row of `rect` that start before it or directly after it. */
+function findLinesBeside(rect: ImageRect, lines: ParagraphLine[]): ParagraphLine[] {
+  const rowLines = lines.filter((line) => isOnLine(rect, line));
+  const linesBefore = rowLines.filter(({ x }) => x < getRectCenter(rect)[0]);
+  const endsQuestion = linesBefore.some((line) => isAdjacent(rect, line));
+  const linesAfter = rowLines.filter(
+    (line) => isAdjacent(rect, line) && !(endsQuestion && findItemNumber(line.text) !== null),
   );
+  return [...linesBefore, ...linesAfter];
 }
 
 /**
@@ -29,15 +38,13 @@ function isDirectlyAfter(rect: ImageRect, line: ParagraphLine): boolean {
  * the question above for ruled lines, in any column. `lines` must be in reading order.
  */
 export function findAnchorLine(rect: ImageRect, lines: ParagraphLine[]): ParagraphLine | undefined {
-  const [centerX, centerY] = getRectCenter(rect);
+  const [, centerY] = getRectCenter(rect);
   const linesAbove = lines.filter(
     (line) => line.y + line.h <= centerY && getHorizontalOverlap(rect, line) > 0,
   );
   const lineAbove = sortTopToBottom(linesAbove).at(-1);
-  return lines.findLast(
-    (line) =>
-      line === lineAbove || (isOnLine(rect, line) && (line.x < centerX || isDirectlyAfter(rect, line))),
-  );
+  const linesBeside = findLinesBeside(rect, lines);
+  return lines.findLast((line) => line === lineAbove || linesBeside.includes(line));
 }
 
 export function findAnchorParagraph(rect: ImageRect, textBlocks: TextBlock[]): Paragraph | undefined {

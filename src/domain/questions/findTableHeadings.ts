@@ -2,43 +2,24 @@ import type { AnswerField } from '../content/types';
 import { getBoundingRect, getHorizontalOverlap, getRectCenter, getVerticalOverlap } from '../geometry/rects';
 import type { ImageRect } from '../geometry/types';
 import type { ParagraphLine } from '../recognition/paragraphs';
-import {
-  groupIntoRows,
-  isSameRow,
-  sortLeftToRight,
-  sortTopToBottom,
-  splitIntoRuns,
-} from '../recognition/rows';
-import { hasLetterOrDigit } from '../recognition/textPatterns';
+import { groupIntoRows, isSameRow, sortLeftToRight, sortTopToBottom } from '../recognition/rows';
+import { joinWords, splitIntoPhrases, TABLE_BORDER_TEXT } from '../recognition/phrases';
 import type { RecognizedWord } from '../recognition/types';
 
-/** In text heights: the widest space within a cell's text, and the widest gap between its lines. */
-const MAX_WORD_GAP = 1;
-const MAX_LINE_GAP = 0.7;
+/** In text heights: the widest gap between the words or the lines of one cell. */
+const MAX_TEXT_GAP = 0.7;
 /** In cell heights. Text further above the previous cell of a column is outside the table. */
 const MAX_ROW_GAP = 1.3;
-
-function joinWords(words: RecognizedWord[]): RecognizedWord {
-  return { ...getBoundingRect(words), text: words.map(({ text }) => text).join(' ') };
-}
 
 function isInColumn(rect: ImageRect, cell: ImageRect): boolean {
   return getHorizontalOverlap(rect, cell) > rect.w / 2;
 }
 
-/** Returns the runs of closely spaced words, without the table borders that a recogniser reads as "|". */
-function findPhrases(lines: ParagraphLine[]): RecognizedWord[] {
-  return lines.flatMap((line) => {
-    const words = line.words.filter(({ text }) => text !== '|');
-    return splitIntoRuns(words, (left, right) => -getHorizontalOverlap(left, right) > MAX_WORD_GAP * line.h)
-      .map(joinWords)
-      .filter(({ text }) => hasLetterOrDigit(text));
-  });
-}
-
 /** Returns the text of the first filled cell in the row of `cell`, or an empty string. */
 export function findRowHeading(cell: AnswerField, lines: ParagraphLine[]): string {
-  const phrases = sortLeftToRight(findPhrases(lines).filter((phrase) => isSameRow(phrase, cell)));
+  const phrases = sortLeftToRight(
+    lines.flatMap(splitIntoPhrases).filter((phrase) => isSameRow(phrase, cell)),
+  );
   const firstCellPhrases = phrases.filter((phrase) => getHorizontalOverlap(phrase, phrases[0]) > 0);
   return sortTopToBottom(firstCellPhrases)
     .map(({ text }) => text)
@@ -49,7 +30,7 @@ export function findRowHeading(cell: AnswerField, lines: ParagraphLine[]): strin
 export function findColumnHeading(cell: AnswerField, lines: ParagraphLine[], fields: AnswerField[]): string {
   const wordsAbove = lines
     .flatMap((line) => line.words)
-    .filter((word) => getRectCenter(word)[1] < cell.y && word.text !== '|');
+    .filter((word) => getRectCenter(word)[1] < cell.y && word.text !== TABLE_BORDER_TEXT);
   const filledCells = groupIntoRows(wordsAbove.filter((word) => isInColumn(word, cell))).map(joinWords);
   const emptyCells = fields.filter(
     (field) => field.kind === 'box' && field.y < cell.y && isInColumn(field, cell),
@@ -67,8 +48,8 @@ export function findColumnHeading(cell: AnswerField, lines: ParagraphLine[], fie
       const rowGaps = otherWords
         .filter((word) => isSameRow(word, candidate))
         .map((word) => -getHorizontalOverlap(word, candidate));
-      const isSameCell = headingLines.length > 0 && gap <= MAX_LINE_GAP * candidate.h;
-      const isRunningText = Math.min(...rowGaps) < MAX_LINE_GAP * candidate.h;
+      const isSameCell = headingLines.length > 0 && gap <= MAX_TEXT_GAP * candidate.h;
+      const isRunningText = Math.min(...rowGaps) < MAX_TEXT_GAP * candidate.h;
       if (isRunningText || (rowGaps.length === 0 && !isSameCell)) {
         break;
       }

@@ -1,4 +1,5 @@
 import type { TextBlock } from '../content/types';
+import { memoizeByIdentity } from '../memoizeByIdentity';
 
 export interface ParagraphLine extends TextBlock {
   words: TextBlock[];
@@ -7,9 +8,6 @@ export interface ParagraphLine extends TextBlock {
 export interface Paragraph extends TextBlock {
   lines: ParagraphLine[];
 }
-
-/** Content is immutable, so a result stays valid for as long as its array is in use. */
-const paragraphsByTextBlocks = new WeakMap<TextBlock[], Paragraph[]>();
 
 function nestTextBlocks(textBlocks: TextBlock[]): Paragraph[] {
   const paragraphs: Paragraph[] = [];
@@ -26,11 +24,7 @@ function nestTextBlocks(textBlocks: TextBlock[]): Paragraph[] {
 }
 
 /** Returns the paragraphs with their lines and words. The same `textBlocks` gives the same array. */
-export function getParagraphs(textBlocks: TextBlock[]): Paragraph[] {
-  const paragraphs = paragraphsByTextBlocks.get(textBlocks) ?? nestTextBlocks(textBlocks);
-  paragraphsByTextBlocks.set(textBlocks, paragraphs);
-  return paragraphs;
-}
+export const getParagraphs = memoizeByIdentity(nestTextBlocks);
 
 export function getParagraphWords(paragraph: Paragraph): TextBlock[] {
   return paragraph.lines.flatMap((line) => line.words);

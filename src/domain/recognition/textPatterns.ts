@@ -1,15 +1,15 @@
-/** "3.", "12)", "(b)", "c)", "iv." or a bullet. A recogniser can prefix a misread bullet, as in ">3.". */
-const ITEM_MARKER =
-  /^(?:[^\w\s(]{0,2} ?\(?(?:\d{1,3}[.)](?!\d)|(?:[a-z]|[ivx]{2,4})[.)](?=\s|$))|[•●▪◦►▶*—–-](?=\s|$))/i;
+/** "3.", "12)", "(b)" or "iv.", possibly after a bullet or, as in "___ 3.", after the question's blank. */
+const ITEM_LABEL = /^(?:[►▶»>•*]|_+)? ?\(?(?:\d{1,3}[.)](?!\d)|(?:[a-z]|[ivx]{2,4})[.)](?=\s|$))/i;
+const BULLET = /^[•●▪◦►▶*©®—–-](?=\s|$)/;
 const SENTENCE_END = /[.?!。？！]["'”’»)\]]?$/;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
-/** A run of underscores, or a dot leader that is longer than an ellipsis. */
-export const PRINTED_BLANK = /(_+|\.{4,}|[.…]*…[.…]+|[-—–]{3,})/;
+/** A run of underscores or dashes, or dots that are longer than an ellipsis or follow an operator. */
+export const PRINTED_BLANK = /(_+|\.{4,}|[.…]*…[.…]+|[-—–]{3,}|(?<=[=+×÷−])(?:\.{2,}|…))/;
 
 /** Returns the number, letter or bullet that `text` starts with, or null when it is not a list item. */
 export function findItemMarker(text: string): string | null {
-  return ITEM_MARKER.exec(text)?.[0] ?? null;
+  return (ITEM_LABEL.exec(text) ?? BULLET.exec(text))?.[0] ?? null;
 }
 
 /** Returns 3 for text that starts with "3." or "c)", and null for a bullet or no marker. */

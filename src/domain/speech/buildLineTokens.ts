@@ -1,37 +1,58 @@
 import type { AnswerField, TextBlock } from '../content/types';
-import { getHorizontalOverlap } from '../geometry/rects';
+import { getBoundingRect, getHorizontalOverlap, getRectCenter } from '../geometry/rects';
 import type { ImageRect } from '../geometry/types';
+import { areStackedNumbers } from '../recognition/fractions';
 import type { ParagraphLine } from '../recognition/paragraphs';
-import { sortLeftToRight, splitIntoRuns } from '../recognition/rows';
+import { splitIntoRuns } from '../recognition/rows';
 import { PRINTED_BLANK } from '../recognition/textPatterns';
 import { BLANK_TEXT, type TextToken } from './types';
 
-/** A word with more of its width inside a field is a misread rule, dot leader or checkbox. */
+/** Text with more of its width inside a field is a misread rule, dot leader or checkbox. */
 const MAX_FIELD_COVERAGE = 0.7;
 /** In line heights. Wider than any space of justified text. */
 const MIN_PAUSE_GAP = 1.5;
+const DOTS = /^[.…]+$/;
+const RULE_REMNANT = /^(?:[—–-]+|\.{2,})$/;
 
 type PositionedToken = TextToken & ImageRect;
 
-/** Splits "into____." into a word, a blank and a full stop, with widths in proportion to their lengths. */
-function splitWord(word: TextBlock): PositionedToken[] {
-  const characterWidth = word.w / word.text.length;
-  const parts = word.text.split(PRINTED_BLANK).filter((part) => part !== '');
-  return parts.map((part, index) => ({
-    text: PRINTED_BLANK.test(part) ? BLANK_TEXT : part,
-    wordIds: [word.id],
-    x: word.x + parts.slice(0, index).join('').length * characterWidth,
-    y: word.y,
-    w: part.length * characterWidth,
-    h: word.h,
+/** Makes one token of a fraction's two numbers, and of the separate dots of a spaced leader. */
+function joinWordParts(words: TextBlock[]): PositionedToken[] {
+  return splitIntoRuns(
+    words,
+    (left, right) => !areStackedNumbers(left, right) && !DOTS.test(left.text + right.text),
+  ).map((parts) => ({
+    ...getBoundingRect(parts),
+    text: parts.map(({ text }) => text).join(DOTS.test(parts[0].text) ? '' : '/'),
+    wordIds: parts.map(({ id }) => id),
   }));
 }
 
-function isMisreadField(word: TextBlock, fields: AnswerField[]): boolean {
-  return (
-    !PRINTED_BLANK.test(word.text) &&
-    fields.some((field) => getHorizontalOverlap(word, field) > MAX_FIELD_COVERAGE * word.w)
-  );
+function isInsideField(rect: ImageRect, fields: AnswerField[]): boolean {
+  return fields.some((field) => getHorizontalOverlap(rect, field) > MAX_FIELD_COVERAGE * rect.w);
+}
+
+/** Splits "into____." into a word, a blank and a full stop, with widths in proportion to their lengths. */
+function splitAtBlanks(word: PositionedToken, fields: AnswerField[]): PositionedToken[] {
+  const characterWidth = word.w / word.text.length;
+  const parts = word.text.split(PRINTED_BLANK).filter((part) => part !== '');
+  return parts
+    .map((part, index) => ({
+      ...word,
+      text: PRINTED_BLANK.test(part) ? BLANK_TEXT : part,
+      x: word.x + parts.slice(0, index).join('').length * characterWidth,
+      w: part.length * characterWidth,
+    }))
+    .filter((part) => !((parts.length === 1 || RULE_REMNANT.test(part.text)) && isInsideField(part, fields)));
+}
+
+function insertField(tokens: PositionedToken[], field: AnswerField): PositionedToken[] {
+  const index = tokens.findLastIndex((token) => getRectCenter(token)[0] < getRectCenter(field)[0]) + 1;
+  return [
+    ...tokens.slice(0, index),
+    { ...field, text: BLANK_TEXT, wordIds: [], field },
+    ...tokens.slice(index),
+  ];
 }
 
 /** A run of blanks is its detected fields or, when it has none, one blank. */
@@ -44,9 +65,8 @@ function mergeBlanks(tokens: PositionedToken[]): PositionedToken[] {
 
 /** Returns the words of `line` with a blank at each of `fields`, however the recogniser reported those. */
 export function buildLineTokens(line: ParagraphLine, fields: AnswerField[]): TextToken[] {
-  const wordTokens = line.words.filter((word) => !isMisreadField(word, fields)).flatMap(splitWord);
-  const fieldTokens = fields.map((field) => ({ ...field, text: BLANK_TEXT, wordIds: [], field }));
-  const tokens = mergeBlanks(sortLeftToRight([...wordTokens, ...fieldTokens]));
+  const wordTokens = joinWordParts(line.words).flatMap((word) => splitAtBlanks(word, fields));
+  const tokens = mergeBlanks(fields.reduce(insertField, wordTokens));
   return tokens.map((token, index) => {
     const previous = tokens[index - 1];
     const isBetweenWords = index > 0 && previous.text !== BLANK_TEXT && token.text !== BLANK_TEXT;

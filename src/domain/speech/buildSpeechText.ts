@@ -1,4 +1,4 @@
-import { hasLetterOrDigit, PRINTED_BLANK } from '../recognition/textPatterns';
+import { PRINTED_BLANK } from '../recognition/textPatterns';
 import { ENGLISH_BLANK_NAME, getSymbolNames } from './spokenSymbols';
 import { BLANK_TEXT, type TextToken } from './types';
 
@@ -11,10 +11,10 @@ export interface SpeechText {
 const SYMBOL = /___|[+−×÷=≈<>xX*·:/–—-]/g;
 const OPERAND_END = /[\d)_²³½] ?$/;
 const OPERAND_START = /^ ?[\d(_√½]/;
-/** Bullets, table borders and the dots of a spaced leader. */
-const DECORATION = /^[•●▪◦►▶|¦□☐○◯]+/;
+/** Bullets, checkboxes and table borders. A recogniser reads the bullet of "▶3." as ">" or "»". */
+const DECORATION = /^(?:[•●▪◦►▶|¦□☐○◯]+|[>»](?=\d+\.(?!\d)))/;
 const CLOSING_PUNCTUATION = /^[.,;:?!)\]]+$/;
-const PAUSE_AT_END = /(?:^|[.,;:?!])$/;
+const PUNCTUATION_AT_END = /[.,;:?!(]$/;
 
 /** Returns the operator that `symbol` means between `before` and `after`, such as × for the x of "3 x 4". */
 function resolveOperator(symbol: string, before: string, after: string): string {
@@ -56,16 +56,19 @@ function pronounceTokens(tokens: TextToken[], languageCode: string): string[] {
 export function buildSpeechText(tokens: TextToken[], languageCode: string): SpeechText {
   const ranges: SpeechText['ranges'] = [];
   let text = '';
+  let needsPause = false;
   pronounceTokens(tokens, languageCode).forEach((spokenText, index) => {
-    const { isAfterGap, field, wordIds } = tokens[index];
-    const needsPause = (isAfterGap && hasLetterOrDigit(tokens[index].text)) || field?.kind === 'checkbox';
-    if (needsPause && !PAUSE_AT_END.test(text)) {
-      text += ',';
+    const { isAfterGap, wordIds } = tokens[index];
+    if (spokenText === '') {
+      needsPause = true;
+      return;
     }
-    if (spokenText !== '') {
-      text += text === '' || CLOSING_PUNCTUATION.test(spokenText) ? spokenText : ` ${spokenText}`;
-      ranges.push({ endIndex: text.length, wordIds });
+    if (text !== '' && !CLOSING_PUNCTUATION.test(spokenText)) {
+      text += (needsPause || isAfterGap) && !PUNCTUATION_AT_END.test(text) ? ', ' : ' ';
     }
+    text += spokenText;
+    ranges.push({ endIndex: text.length, wordIds });
+    needsPause = false;
   });
   return { text, ranges };
 }

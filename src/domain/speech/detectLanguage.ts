@@ -1,13 +1,34 @@
-import { francAll } from 'franc-min';
+import { franc, francAll } from 'franc-min';
 
 import type { TextBlock } from '../content/types';
-import { getParagraphs } from '../recognition/paragraphs';
+import { getLines } from '../recognition/paragraphs';
 import { findLanguage, type Language, LANGUAGES } from './languages';
 
-/** Trigram statistics are unreliable on less text than about one sentence. */
+/** In characters. Trigram statistics are unreliable for a shorter phrase, or a page with less text. */
+const MIN_PHRASE_LENGTH = 15;
 const MIN_PAGE_TEXT_LENGTH = 60;
-/** franc scores the best language 1. A page is in another language when the device's scores below this. */
-const MAX_DEVICE_LANGUAGE_SCORE = 0.9;
+/** The longest lines are enough to identify a language, and bound the time that it takes. */
+const MAX_SAMPLE_LINE_COUNT = 12;
+/** A page is clearly in another language when the device's scores below this fraction of the best. */
+const MAX_DEVICE_SCORE_RATIO = 0.9;
+
+const DETECTOR_CODES = LANGUAGES.map(({ detectorCode }) => detectorCode);
+
+/** Removes numbers, blanks, punctuation and single letters. */
+function extractWords(text: string): string {
+  return text.match(/[\p{L}\p{M}]{2,}/gu)?.join(' ') ?? '';
+}
+
+/** Scores each line separately, because franc's scores converge as its input grows. */
+function sumLanguageScores(lineTexts: string[]): Map<string, number> {
+  const totals = new Map<string, number>();
+  for (const text of lineTexts) {
+    for (const [detectorCode, score] of francAll(text, { only: DETECTOR_CODES })) {
+      totals.set(detectorCode, (totals.get(detectorCode) ?? 0) + score * text.length);
+    }
+  }
+  return totals;
+}
 
 /** Returns the page's language when it is clearly not `deviceLanguageCode`. */
 export function detectForeignLanguage(
@@ -15,24 +36,18 @@ export function detectForeignLanguage(
   deviceLanguageCode: string,
 ): Language | undefined {
   const deviceLanguage = findLanguage(deviceLanguageCode);
-  if (!deviceLanguage) {
-    // A page in a language that franc lacks would be reported as the most similar one that it has.
+  const lineTexts = [...new Set(getLines(textBlocks).map(({ text }) => extractWords(text)))]
+    .filter((text) => text.length >= MIN_PHRASE_LENGTH)
+    .sort((first, second) => second.length - first.length)
+    .slice(0, MAX_SAMPLE_LINE_COUNT);
+  // franc would report a page in a device language that it lacks as the most similar one that it has.
+  if (!deviceLanguage || lineTexts.join('').length < MIN_PAGE_TEXT_LENGTH) {
     return undefined;
   }
-  const pageText = getParagraphs(textBlocks)
-    .map(({ text }) => text)
-    .join(' ');
-  // Each word counts once, so that a label repeated on every row does not decide the result.
-  const words = new Set(pageText.match(/[\p{L}\p{M}]{2,}/gu));
-  const scores = francAll([...words].join(' '), {
-    only: LANGUAGES.map(({ detectorCode }) => detectorCode),
-    minLength: MIN_PAGE_TEXT_LENGTH,
-  });
-  const deviceScore = new Map(scores).get(deviceLanguage.detectorCode) ?? 0;
-  const [[bestDetectorCode]] = scores;
-  return deviceScore < MAX_DEVICE_LANGUAGE_SCORE
-    ? LANGUAGES.find(({ detectorCode }) => detectorCode === bestDetectorCode)
-    : undefined;
+  const scores = sumLanguageScores(lineTexts);
+  const bestScore = Math.max(...scores.values());
+  const isForeign = (scores.get(deviceLanguage.detectorCode) ?? 0) < MAX_DEVICE_SCORE_RATIO * bestScore;
+  return isForeign ? LANGUAGES.find(({ detectorCode }) => scores.get(detectorCode) === bestScore) : undefined;
 }
 
 /** Returns `pageLanguageCode`, unless it is undefined or `text` is in the device's language. */
@@ -46,8 +61,9 @@ export function selectSpeechLanguage(
   if (!deviceLanguage || !pageLanguage) {
     return deviceLanguageCode;
   }
-  const [[bestDetectorCode]] = francAll(text, {
+  const detectorCode = franc(extractWords(text), {
     only: [deviceLanguage.detectorCode, pageLanguage.detectorCode],
+    minLength: MIN_PHRASE_LENGTH,
   });
-  return bestDetectorCode === deviceLanguage.detectorCode ? deviceLanguage.code : pageLanguage.code;
+  return detectorCode === deviceLanguage.detectorCode ? deviceLanguage.code : pageLanguage.code;
 }

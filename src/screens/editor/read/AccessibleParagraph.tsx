@@ -10,8 +10,14 @@ import { useViewport } from '../viewport/viewportContext';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'Read aloud' }];
 
+interface AccessibleParagraphProps {
+  target: ReadTarget;
+  /** The parent's distance from the top of the page, in layout units. */
+  parentTop: number;
+}
+
 /** An invisible element over a paragraph, through which a screen reader reads and plays it. */
-export function AccessibleParagraph({ target }: { target: ReadTarget }): ReactElement {
+export function AccessibleParagraph({ target, parentTop }: AccessibleParagraphProps): ReactElement {
   const { speechStore } = useStores();
   const { layoutScale } = useViewport();
   const paragraphId = target.paragraph.id;
@@ -32,7 +38,7 @@ export function AccessibleParagraph({ target }: { target: ReadTarget }): ReactEl
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleActivate}
       onAccessibilityTap={handleActivate}
-      style={getRectStyle(target.outline, layoutScale)}
+      style={[getRectStyle(target.outline, layoutScale), { marginTop: -parentTop }]}
     />
   );
 }

@@ -9,7 +9,7 @@ import { PageLayer } from '../viewport/PageLayer';
 import { PageSurface } from '../viewport/PageSurface';
 import { PageSvg } from '../viewport/PageSvg';
 import { useViewport } from '../viewport/viewportContext';
-import { AccessibleParagraph } from './AccessibleParagraph';
+import { AccessibleColumns } from './AccessibleColumns';
 import { ParagraphHighlight } from './ParagraphHighlight';
 import { ParagraphOutline } from './ParagraphOutline';
 import { useRecognizedContent } from './useRecognizedContent';
@@ -50,9 +50,7 @@ export function ReadModeLayer(): ReactElement {
       <ParagraphHighlight targets={targets} />
       <PageLayer>
         <WordHighlight />
-        {targets.map((target) => (
-          <AccessibleParagraph key={target.paragraph.id} target={target} />
-        ))}
+        <AccessibleColumns targets={targets} />
       </PageLayer>
     </PageSurface>
   );
