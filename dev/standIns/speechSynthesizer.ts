@@ -75,11 +75,19 @@ function createBrowserSynthesizer(): SpeechSynthesizer {
   };
 }
 
-/** `speechSynthesizer=fake|error` replaces the browser's voices. */
+/** `speechSynthesizer=fake|paused|error` replaces the browser's voices. `paused` stays on the middle word. */
 export function createPreviewSpeechSynthesizer(parameters: URLSearchParams): SpeechSynthesizer {
   switch (parameters.get('speechSynthesizer')) {
     case 'fake':
       return createTimedSynthesizer();
+    case 'paused':
+      return {
+        ...createTimedSynthesizer(),
+        speakUtterance({ text, onStart, onBoundary }) {
+          onStart();
+          onBoundary(Math.floor(text.length / 2));
+        },
+      };
     case 'error':
       return { ...createTimedSynthesizer(), speakUtterance: (utterance) => utterance.onError() };
     default:

@@ -7,7 +7,7 @@ import { joinWords, splitIntoPhrases, TABLE_BORDER_TEXT } from '../recognition/p
 import type { RecognizedWord } from '../recognition/types';
 
 /** In text heights: the widest gap between the words or the lines of one cell. */
-const MAX_TEXT_GAP = 0.7;
+const MAX_TEXT_GAP = 0.9;
 /** In cell heights. Text further above the previous cell of a column is outside the table. */
 const MAX_ROW_GAP = 1.3;
 

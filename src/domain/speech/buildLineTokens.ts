@@ -3,14 +3,13 @@ import { getBoundingRect, getHorizontalOverlap, getRectCenter } from '../geometr
 import type { ImageRect } from '../geometry/types';
 import { areStackedNumbers } from '../recognition/fractions';
 import type { ParagraphLine } from '../recognition/paragraphs';
+import { MIN_PHRASE_GAP } from '../recognition/phrases';
 import { splitIntoRuns } from '../recognition/rows';
 import { PRINTED_BLANK } from '../recognition/textPatterns';
 import { BLANK_TEXT, type TextToken } from './types';
 
 /** Text with more of its width inside a field is a misread rule, dot leader or checkbox. */
 const MAX_FIELD_COVERAGE = 0.7;
-/** In line heights. Wider than any space of justified text. */
-const MIN_PAUSE_GAP = 1.5;
 const DOTS = /^[.…]+$/;
 const RULE_REMNANT = /^(?:[—–-]+|\.{2,})$/;
 
@@ -70,7 +69,7 @@ export function buildLineTokens(line: ParagraphLine, fields: AnswerField[]): Tex
   return tokens.map((token, index) => {
     const previous = tokens[index - 1];
     const isBetweenWords = index > 0 && previous.text !== BLANK_TEXT && token.text !== BLANK_TEXT;
-    const isAfterGap = isBetweenWords && -getHorizontalOverlap(previous, token) > MIN_PAUSE_GAP * line.h;
+    const isAfterGap = isBetweenWords && -getHorizontalOverlap(previous, token) > MIN_PHRASE_GAP * line.h;
     return { text: token.text, wordIds: token.wordIds, field: token.field, isAfterGap };
   });
 }

@@ -19,7 +19,7 @@ const MAX_LINE_GAP = 0.9;
 const MAX_DOUBLE_LINE_GAP = 1.8;
 /** In text heights. A narrower line is a label or a list entry, not a line that has wrapped. */
 const MIN_WRAPPED_LINE_WIDTH = 11;
-/** A line this much taller than the next one is a heading. */
+/** A line this much taller than its neighbour is a heading. */
 const MIN_HEADING_HEIGHT_RATIO = 1.3;
 
 function getLineGap(upper: TextRun[], lower: TextRun[]): number {
@@ -41,7 +41,7 @@ function continuesParagraph(upper: TextRun, lower: TextRun, columnEdge: number, 
     return false;
   }
   // Measured between centres, because a line without ascenders or descenders has a lower rectangle.
-  const lineHeight = Math.max(textHeight, Math.min(upper.h, lower.h));
+  const lineHeight = Math.max(textHeight, upper.h, lower.h);
   const gap = (getRectCenter(lower)[1] - getRectCenter(upper)[1]) / lineHeight - 1;
   const fillsColumn = hasWrapped(upper, lower, columnEdge);
   const isOpenSentence = !endsSentence(upper.text) && !upper.text.endsWith(':');
@@ -52,8 +52,9 @@ function continuesParagraph(upper: TextRun, lower: TextRun, columnEdge: number, 
   const wrapsEarly =
     isOpenSentence && /[.,?!]/.test(lower.text) && hasWrapped(upper, lower, lower.x + lower.w);
   const areEquations = upper.text.includes('=') && lower.text.includes('=');
-  const isHeading = upper.h >= MIN_HEADING_HEIGHT_RATIO * lineHeight;
-  return (fillsColumn || wrapsEarly) && gap <= MAX_LINE_GAP && !isHeading && !areEquations;
+  const hasHeading =
+    lineHeight >= MIN_HEADING_HEIGHT_RATIO * Math.max(textHeight, Math.min(upper.h, lower.h));
+  return (fillsColumn || wrapsEarly) && gap <= MAX_LINE_GAP && !hasHeading && !areEquations;
 }
 
 /** Returns the groups of `runs` that white space separates from top to bottom, from left to right. */
