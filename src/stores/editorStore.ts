@@ -126,8 +126,6 @@ export function createEditorStore({ libraryStore, contentStore }: EditorStoreDep
         await Promise.allSettled([contentStore.getState().openContent(worksheetId)]);
         if (requestedWorksheetId === worksheetId) {
           set({ worksheetId });
-        } else if (requestedWorksheetId === null) {
-          await contentStore.getState().closeContents();
         }
       },
 

@@ -46,7 +46,13 @@ function createGestureEmitter(testId: string, pointerType = PointerType.TOUCH) {
   let state: State = State.UNDETERMINED;
 
   async function emitEvent(eventName: string, payload: object) {
-    await act(async () => DeviceEventEmitter.emit(eventName, { handlerTag, state, ...payload }));
+    const handleMicrotask = jest.fn();
+    await act(async () => {
+      DeviceEventEmitter.emit(eventName, { handlerTag, state, ...payload });
+      queueMicrotask(handleMicrotask);
+    });
+    // The mock of `scheduleOnRN` uses microtasks, which fake timers run only when they advance.
+    await waitFor(() => expect(handleMicrotask).toHaveBeenCalled(), { interval: 1 });
   }
 
   return {
