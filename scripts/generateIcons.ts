@@ -44,7 +44,7 @@ function buildSilhouette(markSvg: string): string {
   const maskSvg = markSvg
     .replace(CUTOUT_COLOR_PATTERN, 'black')
     .replace(/#[0-9A-F]{6}/g, 'white')
-    .replace('id="sheet"', 'stroke="black" stroke-width="20"');
+    .replace(/id="(sheet|fold)"/g, 'stroke="black" stroke-width="16"');
   return `
     <mask id="silhouette">${centerMark(maskSvg, ADAPTIVE_MARK_SCALE)}</mask>
     <rect width="100%" height="100%" fill="white" mask="url(#silhouette)"/>`;

@@ -4,8 +4,8 @@ import type { WorksheetContent } from '../domain/content/types';
 import type { Worksheet } from '../domain/library/types';
 import { useStores } from './useDependencies';
 
-/** A card that a fast scroll recycles within this time never reads its content. */
-const READ_DELAY_MS = 60;
+/** A recycled card waits this long, so that a fast scroll does not read the content of every card it passes. */
+const RECYCLED_READ_DELAY_MS = 120;
 
 /**
  * Returns a snapshot of the content, read again whenever the `worksheet` record changes.
@@ -13,6 +13,7 @@ const READ_DELAY_MS = 60;
  */
 export function useWorksheetContent(worksheet: Worksheet): WorksheetContent | null {
   const { contentStore } = useStores();
+  const [initialWorksheetId] = useState(worksheet.id);
   const [snapshot, setSnapshot] = useState(() => ({
     worksheetId: worksheet.id,
     content: contentStore.getState().openContents[worksheet.id] ?? null,
@@ -20,7 +21,9 @@ export function useWorksheetContent(worksheet: Worksheet): WorksheetContent | nu
 
   useEffect(() => {
     let isCancelled = false;
-    const timer = setTimeout(async () => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    async function readSnapshot(): Promise<void> {
       // The Editor reports unreadable content; a thumbnail shows the page without annotations.
       const content = await contentStore
         .getState()
@@ -29,12 +32,18 @@ export function useWorksheetContent(worksheet: Worksheet): WorksheetContent | nu
       if (!isCancelled) {
         setSnapshot({ worksheetId: worksheet.id, content });
       }
-    }, READ_DELAY_MS);
+    }
+
+    if (worksheet.id === initialWorksheetId) {
+      void readSnapshot();
+    } else {
+      timer = setTimeout(readSnapshot, RECYCLED_READ_DELAY_MS);
+    }
     return () => {
       isCancelled = true;
       clearTimeout(timer);
     };
-  }, [contentStore, worksheet]);
+  }, [contentStore, initialWorksheetId, worksheet]);
 
   return snapshot.worksheetId === worksheet.id ? snapshot.content : null;
 }

@@ -11,13 +11,13 @@ import type { ContentStore } from './contentStore';
 import type { LibraryStore } from './libraryStore';
 
 /** Indexing this many full pages takes about one frame without a JIT. */
-export const INDEX_BATCH_SIZE = 50;
+export const INDEX_BATCH_SIZE = 32;
 
 interface SearchState {
   /** While `indexStatus` is "indexing", it covers the items read so far. */
   searchIndex: SearchIndex;
-  indexStatus: 'idle' | 'indexing' | 'ready' | 'failed';
-  /** Indexes the items that are new or changed, newest first. A failure sets `indexStatus`. */
+  indexStatus: 'idle' | 'indexing' | 'ready';
+  /** Indexes the items that are new or changed, newest first. An unreadable text counts as empty. */
   refreshIndex(): Promise<void>;
 }
 
@@ -64,16 +64,12 @@ export function createSearchStore({ libraryStore, contentStore }: SearchDependen
       if (get().indexStatus === 'indexing') {
         return;
       }
-      try {
-        for (let batch = getNextBatch(); batch.length > 0; batch = getNextBatch()) {
-          set({ searchIndex: createCurrentIndex(), indexStatus: 'indexing' });
-          await indexItems(batch);
-          await yieldToEventLoop();
-        }
-        set({ searchIndex: createCurrentIndex(), indexStatus: 'ready' });
-      } catch {
-        set({ indexStatus: 'failed' });
+      for (let batch = getNextBatch(); batch.length > 0; batch = getNextBatch()) {
+        set({ searchIndex: createCurrentIndex(), indexStatus: 'indexing' });
+        await indexItems(batch);
+        await yieldToEventLoop();
       }
+      set({ searchIndex: createCurrentIndex(), indexStatus: 'ready' });
     },
   }));
 }

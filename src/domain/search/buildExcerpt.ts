@@ -6,13 +6,22 @@ const MAX_PREFIX_LENGTH = 28;
 /** Fills those two lines on a tablet. */
 const MAX_EXCERPT_LENGTH = 240;
 
+/** Of the paragraphs with the most words of `query`, returns the longest, which gives the most context. */
 function findBestParagraph(text: string, query: string): string | null {
   const terms = extractSearchTerms(query);
-  const matchCounts = normalizeSearchText(text)
+  const normalizedParagraphs = normalizeSearchText(text).split('\n');
+  const candidates = text
     .split('\n')
-    .map((paragraph) => terms.filter((term) => paragraph.includes(term)).length);
-  const maxMatchCount = Math.max(...matchCounts);
-  return maxMatchCount === 0 ? null : text.split('\n')[matchCounts.indexOf(maxMatchCount)];
+    .map((paragraph, index) => ({
+      paragraph,
+      matchCount: terms.filter((term) => normalizedParagraphs[index].includes(term)).length,
+    }))
+    .filter(({ matchCount }) => matchCount > 0)
+    .sort(
+      (first, second) =>
+        second.matchCount - first.matchCount || second.paragraph.length - first.paragraph.length,
+    );
+  return candidates[0]?.paragraph ?? null;
 }
 
 /** Returns the part of `text` with the most words of `query`, or null when `text` contains none. */

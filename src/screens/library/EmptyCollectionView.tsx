@@ -27,7 +27,7 @@ function getPanelContent(collection: Collection): {
     illustration: <FolderIllustration color={getCollectionStyle(collection).color} />,
     title: collection.folder ? 'This folder is empty' : 'Nothing unfiled',
     message: collection.folder
-      ? 'Take a photo of a page to add the first worksheet.'
+      ? 'Take a photo to add the first worksheet.'
       : 'Worksheets that are not in a folder appear here.',
   };
 }

@@ -3,20 +3,28 @@ import Info from 'lucide-react-native/icons/info';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Speech from 'lucide-react-native/icons/speech';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { GroupedScreen } from '../../components/GroupedScreen';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
+import { formatByteCount } from '../../domain/formatting/formatByteCount';
 import { useStores } from '../../hooks/useDependencies';
 import type { ScreenProps } from '../../navigation/routes';
 import { AppearancePicker } from './AppearancePicker';
 import { SpeechRateControl } from './SpeechRateControl';
 
 export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): ReactElement {
-  const { settings, updateSettings } = useStore(useStores().settingsStore);
+  const { backupStore, settingsStore } = useStores();
+  const { settings, updateSettings } = useStore(settingsStore);
+  const usage = useStore(backupStore, (state) => state.usage);
+
+  useEffect(() => {
+    void backupStore.getState().measureUsage();
+  }, [backupStore]);
+
   return (
     <GroupedScreen title="Settings" onBack={navigation.goBack}>
       <ListGroup heading="Read aloud">
@@ -47,6 +55,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): R
       <ListGroup>
         <ListRow
           title="Storage and backup"
+          value={usage ? formatByteCount(usage.totalByteCount) : undefined}
           icon={HardDrive}
           hasChevron
           onPress={() => navigation.navigate('StorageUsage')}

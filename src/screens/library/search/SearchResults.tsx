@@ -1,12 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { GroupedCell } from '../../../components/GroupedCell';
 import { useKeyboardHeight } from '../../../components/keyboardHeightContext';
@@ -39,18 +37,6 @@ function SearchResultsContent({ query, collections }: SearchResultsProps): React
     listRef.current?.scrollToTop({ animated: false });
   }, [query]);
 
-  if (indexStatus === 'failed') {
-    return (
-      <MessagePanel
-        icon={TriangleAlert}
-        tone="error"
-        title="Couldn't search"
-        message="Try again, or clear the search to look through your folders."
-      >
-        <ActionButton label="Try again" onPress={refreshIndex} />
-      </MessagePanel>
-    );
-  }
   if (indexStatus === 'ready' && entries.length === 0) {
     return (
       <MessagePanel
