@@ -1,6 +1,7 @@
 import type { AnswerField, TextBlock, TextBox, WorksheetContent } from '../content/types';
 import { getBoundingRect, getDistanceToRect } from '../geometry/rects';
 import type { ImageRect } from '../geometry/types';
+import { memoizeByIdentity } from '../memoizeByIdentity';
 import { groupCheckboxes } from './groupCheckboxes';
 import { groupRuledLines } from './groupRuledLines';
 import { getPrintedWords } from './printedWords';
@@ -15,8 +16,6 @@ export interface FieldGroup extends ImageRect {
 
 type PrintedContent = Pick<WorksheetContent, 'answerFields' | 'textBlocks'>;
 
-const groupCache = new WeakMap<AnswerField[], { textBlocks: TextBlock[]; groups: FieldGroup[] }>();
-
 function buildFieldGroups({ answerFields, textBlocks }: PrintedContent): FieldGroup[] {
   const words = getPrintedWords(textBlocks);
   function filterFields(kind: AnswerField['kind']): AnswerField[] {
@@ -29,14 +28,13 @@ function buildFieldGroups({ answerFields, textBlocks }: PrintedContent): FieldGr
   ].map((fields) => ({ ...getBoundingRect(fields), id: fields[0].id, kind: fields[0].kind, fields }));
 }
 
+const getGroupBuilder = memoizeByIdentity((answerFields: AnswerField[]) =>
+  memoizeByIdentity((textBlocks: TextBlock[]) => buildFieldGroups({ answerFields, textBlocks })),
+);
+
 /** Leaves out dismissed fields. Returns the same array until the fields or the recognised text change. */
 export function getFieldGroups(content: PrintedContent): FieldGroup[] {
-  let cacheEntry = groupCache.get(content.answerFields);
-  if (cacheEntry?.textBlocks !== content.textBlocks) {
-    cacheEntry = { textBlocks: content.textBlocks, groups: buildFieldGroups(content) };
-    groupCache.set(content.answerFields, cacheEntry);
-  }
-  return cacheEntry.groups;
+  return getGroupBuilder(content.answerFields)(content.textBlocks);
 }
 
 export function findFieldGroup(content: PrintedContent, fieldId: string | undefined): FieldGroup | undefined {

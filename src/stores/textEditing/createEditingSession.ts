@@ -14,7 +14,7 @@ import type { EditorStore } from '../editorStore';
 import type { LibraryStore } from '../libraryStore';
 import type { SettingsStore } from '../settingsStore';
 import type { SpeechStore } from '../speechStore';
-import { EMPTY_SELECTION, type TextRange, type TextSelection } from './textEditingState';
+import { EMPTY_SELECTION, type TextSelection } from './textEditingState';
 
 export interface TextEditingDependencies {
   hapticFeedback: HapticFeedback;
@@ -31,8 +31,6 @@ export interface TextEditingDependencies {
 export interface EditingSession {
   /** Distinguishes undo steps; edits of one kind share a step while it is unchanged. */
   stepNumber: number;
-  /** As last reported by the text input; null for the end of the text. */
-  caretRange: TextRange | null;
   /** True while a new answer shrinks to fit its field. Any manual change of size or frame ends that. */
   isAutoFitting: boolean;
   getSelection(): TextSelection;
@@ -82,7 +80,6 @@ export function createEditingSession(
 
   const session: EditingSession = {
     stepNumber: 0,
-    caretRange: null,
     isAutoFitting: false,
     getSelection,
     setSelection,
@@ -119,16 +116,15 @@ export function createEditingSession(
     },
 
     selectTarget({ group, textBox: existingTextBox }, isTyping) {
-      const needsDraft = !existingTextBox && group != null && group.kind !== 'checkbox';
+      const needsDraft = !existingTextBox && (group?.kind === 'line' || group?.kind === 'box');
       const textBox = needsDraft
         ? fitTextBoxToGroup(session.createDraft(), group, session.getPage())
         : existingTextBox;
       const textLength = textBox?.text.length ?? 0;
       session.stepNumber += 1;
-      session.caretRange = null;
       session.isAutoFitting = needsDraft;
       const requestedCaret = { start: textLength, end: textLength };
-      setSelection({ ...describeTarget({ group, textBox }), isTyping, requestedCaret });
+      setSelection({ ...describeTarget({ group, textBox }), isTyping, caretRange: null, requestedCaret });
     },
 
     refreshSelection: (target) => setSelection(describeTarget(target)),

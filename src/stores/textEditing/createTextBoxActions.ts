@@ -122,22 +122,18 @@ export function createTextBoxActions(
       saveText(normalizeTypedText(text));
     },
 
-    setCaretRange(range) {
-      session.caretRange = range;
-      if (session.getSelection().requestedCaret) {
-        session.setSelection({ requestedCaret: null });
-      }
-    },
+    setCaretRange: (caretRange) => session.setSelection({ caretRange, requestedCaret: null }),
 
     insertText(insertedText) {
-      const text = session.getSelection().textBox?.text ?? '';
-      const { start, end } = session.caretRange ?? { start: text.length, end: text.length };
+      const { textBox, caretRange } = session.getSelection();
+      const text = textBox?.text ?? '';
+      const { start, end } = caretRange ?? { start: text.length, end: text.length };
       const leadingText = text.slice(0, start) + insertedText;
       const editedText = leadingText + text.slice(end);
       saveText(editedText);
       if (session.getSelection().textBox?.text === editedText) {
-        session.caretRange = { start: leadingText.length, end: leadingText.length };
-        session.setSelection({ requestedCaret: session.caretRange });
+        const requestedCaret = { start: leadingText.length, end: leadingText.length };
+        session.setSelection({ caretRange: requestedCaret, requestedCaret });
       }
     },
 

@@ -4,7 +4,7 @@ import type { ColorKey } from '../../domain/content/inkColors';
 import type { TextBox } from '../../domain/content/types';
 import type { ImagePoint, ImageRect } from '../../domain/geometry/types';
 
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }
@@ -18,6 +18,8 @@ export interface TextSelection {
   position: AnswerPosition | null;
   /** True while the text input should have the keyboard. */
   isTyping: boolean;
+  /** As last reported by the text input; null for the end of the text. */
+  caretRange: TextRange | null;
   /** Where the app has put the caret, until the user types or moves it. */
   requestedCaret: TextRange | null;
 }
@@ -28,6 +30,7 @@ export const EMPTY_SELECTION: TextSelection = {
   selectionRect: null,
   position: null,
   isTyping: false,
+  caretRange: null,
   requestedCaret: null,
 };
 

@@ -24,7 +24,9 @@ export function useAnswerNavigation(): AnswerNavigation {
   const hasTypedText = useHasTypedText();
   const positionLabel = `${group ? 'Blank' : 'Text'} ${[position?.ordinal, 'of', position?.count].join(NO_BREAK_SPACE)}`;
 
-  useEffect(() => notifier.announceText(positionLabel), [notifier, positionLabel]);
+  useEffect(() => {
+    notifier.announceText(positionLabel);
+  }, [notifier, positionLabel]);
 
   return {
     positionLabel,

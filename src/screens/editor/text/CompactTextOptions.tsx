@@ -13,6 +13,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { ToolbarButton } from '../../../components/ToolbarButton';
 import { useStores } from '../../../hooks/useDependencies';
 import { MIN_TOUCH_TARGET, SPACING } from '../../../theme/metrics';
+import { usePalette } from '../../../theme/paletteContext';
 import { ReadQuestionsSwitch } from '../answering/ReadQuestionsSwitch';
 import { FrameButtons } from './FrameButtons';
 import { SymbolRow } from './SymbolRow';
@@ -31,7 +32,7 @@ function StylePanel(): ReactElement {
   );
 }
 
-function MorePanel(): ReactElement {
+function OptionsPanel(): ReactElement {
   const { speakTextBox, duplicateTextBox } = useStores().textEditingStore.getState();
   const buttonProps = {
     variant: 'tinted',
@@ -54,19 +55,24 @@ function MorePanel(): ReactElement {
 const PANELS = [
   { label: 'Style', icon: ALargeSmall, Content: StylePanel },
   { label: 'Symbols', icon: Radical, Content: SymbolRow },
-  { label: 'Options', icon: Ellipsis, Content: MorePanel },
+  { label: 'Options', icon: Ellipsis, Content: OptionsPanel },
 ];
 
 /** The options of the selection in a narrow window: one row of buttons, three of which open a panel above it. */
 export function CompactTextOptions(): ReactElement {
   const { dismissField, deleteTextBox, clearSelection } = useStores().textEditingStore.getState();
+  const palette = usePalette();
   const [openPanel, setOpenPanel] = useState<(typeof PANELS)[number] | null>(null);
   const hasTextBox = useTextEditing((state) => state.textBox !== null);
   const hasField = useTextEditing((state) => state.group !== null);
   const hasTypedText = useHasTypedText();
   return (
     <View>
-      {hasTextBox && openPanel && <openPanel.Content />}
+      {hasTextBox && openPanel && (
+        <View style={[styles.openPanel, { borderColor: palette.rowSeparator }]}>
+          <openPanel.Content />
+        </View>
+      )}
       {!hasTextBox && <ReadQuestionsSwitch />}
       <ScrollView
         horizontal
@@ -115,6 +121,7 @@ export function CompactTextOptions(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  openPanel: { paddingVertical: 2, borderBottomWidth: StyleSheet.hairlineWidth },
   panel: { paddingHorizontal: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },

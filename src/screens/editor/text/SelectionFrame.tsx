@@ -10,8 +10,8 @@ import { useViewport } from '../viewport/viewportContext';
 // In screen points.
 const HANDLE_RADIUS = 6;
 const BORDER_WIDTH = 1.5;
-/** The handles lie beside the box, so that they cover none of a small one. */
-const HORIZONTAL_OUTSET = HANDLE_RADIUS;
+/** The handles lie above and below the box, so that they cover neither it nor the words beside it. */
+const VERTICAL_OUTSET = HANDLE_RADIUS;
 
 const HANDLE_POSITIONS = [
   { left: -HANDLE_RADIUS, top: -HANDLE_RADIUS },
@@ -28,9 +28,9 @@ export function SelectionFrame({ liveRect }: { liveRect: DerivedValue<ImageRect>
     const { zoom } = transform.get();
     const { x, y } = convertToScreenPoint([rect.x, rect.y], transform.get());
     return {
-      width: rect.w * zoom + 2 * HORIZONTAL_OUTSET,
-      height: rect.h * zoom,
-      transform: [{ translateX: x - HORIZONTAL_OUTSET }, { translateY: y }],
+      width: rect.w * zoom,
+      height: rect.h * zoom + 2 * VERTICAL_OUTSET,
+      transform: [{ translateX: x }, { translateY: y - VERTICAL_OUTSET }],
     };
   });
   return (

@@ -74,7 +74,11 @@ export function TextModeBars(): ReactElement {
       </View>
     );
   }
-  return isWideWindow ? <WideWindowBars /> : <NarrowWindowBars />;
+  return (
+    <View testID="text-mode-bars" pointerEvents="box-none">
+      {isWideWindow ? <WideWindowBars /> : <NarrowWindowBars />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

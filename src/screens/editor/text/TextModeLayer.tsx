@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -8,6 +8,7 @@ import { PageLayer } from '../viewport/PageLayer';
 import { PageSurface } from '../viewport/PageSurface';
 import { useViewport } from '../viewport/viewportContext';
 import { SelectionFrame } from './SelectionFrame';
+import { SelectionScroller } from './SelectionScroller';
 import { TextBoxInput } from './TextBoxInput';
 import { useTextBoxDrag } from './useTextBoxDrag';
 import { useTextEditing } from './useTextEditing';
@@ -18,20 +19,12 @@ const TAP_DISTANCE_PAGE_POINTS = 12;
 
 /** Handles taps and drags on the page in Text mode, and shows the fields and the selected box. */
 export function TextModeLayer(): ReactElement {
-  const { page, layoutScale, settledTransform, revealRect } = useViewport();
+  const { page, layoutScale, settledTransform } = useViewport();
   const selectionRect = useTextEditing((state) => state.selectionRect);
   const hasTextBox = useTextEditing((state) => state.textBox !== null);
   const isTyping = useTextEditing((state) => state.isTyping);
   const selectAtPoint = useTextEditing((state) => state.selectAtPoint);
   const { drag, liveRect } = useTextBoxDrag();
-
-  // A box that a drag selected is not revealed, because the page would move under the finger.
-  const rectToReveal = isTyping || !hasTextBox ? selectionRect : null;
-  useEffect(() => {
-    if (rectToReveal) {
-      revealRect(rectToReveal);
-    }
-  }, [rectToReveal, revealRect]);
 
   const inputFrameStyle = useAnimatedStyle(() => {
     const { x, y, w } = liveRect.get();
@@ -58,6 +51,7 @@ export function TextModeLayer(): ReactElement {
         </Animated.View>
       </PageLayer>
       {hasTextBox && <SelectionFrame liveRect={liveRect} />}
+      <SelectionScroller />
     </PageSurface>
   );
 }

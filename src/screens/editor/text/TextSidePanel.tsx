@@ -63,8 +63,6 @@ export function TextSidePanel(): ReactElement {
   const hasField = useTextEditing((state) => state.group !== null);
   const dismissField = useTextEditing((state) => state.dismissField);
   const panelStyle = {
-    width: SIDE_PANEL_WIDTH + insets.right,
-    paddingRight: insets.right,
     paddingBottom: Math.max(keyboardHeight, insets.bottom),
     borderColor: palette.rowSeparator,
     backgroundColor: palette.screenBackground,
@@ -100,7 +98,7 @@ export function TextSidePanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { borderLeftWidth: StyleSheet.hairlineWidth },
+  panel: { width: SIDE_PANEL_WIDTH, borderLeftWidth: StyleSheet.hairlineWidth },
   groups: { gap: 14, paddingHorizontal: 12, paddingVertical: SPACING.md },
   sampleRow: {
     flexDirection: 'row',
