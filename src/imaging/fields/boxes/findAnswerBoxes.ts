@@ -1,46 +1,20 @@
-import {
-  expandRect,
-  getBoundingRect,
-  getHorizontalOverlap,
-  getVerticalOverlap,
-} from '../../../domain/geometry/rects';
+import { expandRect, getHorizontalOverlap, getVerticalOverlap } from '../../../domain/geometry/rects';
 import type { ImageRect } from '../../../domain/geometry/types';
 import type { PageLayout } from '../layout/analyzePage';
-import { getRectArea } from '../layout/rectRelations';
 import type { Enclosure } from './findEnclosures';
+import type { Table } from './findTables';
 import { isShaded } from './isShaded';
 
 // Lengths are in text heights.
-const MIN_CELL_SIZE = 1;
-const MAX_GRAPH_SQUARE_SIZE = 4;
+const MAX_GRAPH_SQUARE_SIZE = 4.5;
 /** Half of a typical border, so that neighbouring cells meet. */
 const BORDER_ALLOWANCE = 0.08;
 
-/** Allows for rounded corners and for the skew that remains in a photo. */
-const MIN_CELL_RECTANGULARITY = 0.88;
 const MIN_GRAPH_SQUARE_COUNT = 30;
 /** A table of small cells has more headings than this. */
 const MAX_GRAPH_FILLED_FRACTION = 0.12;
-/** The cells of a table span its outline, unlike the windows of a drawn house. */
-const MIN_TABLE_COVERAGE = 0.6;
 
-export function isCell({ w, h, rectangularity }: Enclosure, textHeight: number): boolean {
-  return Math.min(w, h) >= MIN_CELL_SIZE * textHeight && rectangularity >= MIN_CELL_RECTANGULARITY;
-}
-
-function sumAreas(enclosures: Enclosure[]): number {
-  return enclosures.reduce((sum, enclosure) => sum + getRectArea(enclosure) * enclosure.rectangularity, 0);
-}
-
-function isTable(cells: Enclosure[], enclosures: Enclosure[]): boolean {
-  return (
-    cells.length > 0 &&
-    getRectArea(getBoundingRect(cells)) >= MIN_TABLE_COVERAGE * getRectArea(cells[0].outline) &&
-    sumAreas(cells) >= MIN_TABLE_COVERAGE * sumAreas(enclosures)
-  );
-}
-
-function isGraphPaper(cells: Enclosure[], textHeight: number): boolean {
+function isGraphPaper({ cells }: Table, textHeight: number): boolean {
   const squares = cells.filter(({ w, h }) => Math.max(w, h) <= MAX_GRAPH_SQUARE_SIZE * textHeight);
   const filledCount = cells.filter((cell) => !cell.isEmpty).length;
   return squares.length >= MIN_GRAPH_SQUARE_COUNT && filledCount <= MAX_GRAPH_FILLED_FRACTION * cells.length;
@@ -58,15 +32,12 @@ function isHeadingCorner(cell: Enclosure, cells: Enclosure[]): boolean {
   );
 }
 
-/** Returns the empty boxes and table cells. A box on its own is treated as a table of one cell. */
-export function findAnswerBoxes(enclosures: Enclosure[], page: PageLayout): ImageRect[] {
-  const allCells = enclosures.filter((enclosure) => isCell(enclosure, page.textHeight));
-  return [...new Set(allCells.map((cell) => cell.outline))].flatMap((outline) => {
-    const cells = allCells.filter((cell) => cell.outline === outline);
-    const siblings = enclosures.filter((enclosure) => enclosure.outline === outline);
-    if (!isTable(cells, siblings) || isGraphPaper(cells, page.textHeight)) return [];
-    return cells
-      .filter((cell) => cell.isEmpty && !isShaded(cell, page) && !isHeadingCorner(cell, cells))
-      .map((cell) => expandRect(cell, BORDER_ALLOWANCE * page.textHeight));
-  });
+/** Returns the empty boxes and table cells. */
+export function findAnswerBoxes(tables: Table[], page: PageLayout): ImageRect[] {
+  return tables
+    .filter((table) => !isGraphPaper(table, page.textHeight))
+    .flatMap(({ cells }) =>
+      cells.filter((cell) => cell.isEmpty && !isShaded(cell, page) && !isHeadingCorner(cell, cells)),
+    )
+    .map((cell) => expandRect(cell, BORDER_ALLOWANCE * page.textHeight));
 }

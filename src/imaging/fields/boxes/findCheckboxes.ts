@@ -1,6 +1,6 @@
 import { expandRect } from '../../../domain/geometry/rects';
 import type { ImageRect } from '../../../domain/geometry/types';
-import { CORE_INK, measureRowCoverage } from '../ink/inkMask';
+import { measureRowCoverage } from '../ink/inkMask';
 import type { PageLayout } from '../layout/analyzePage';
 import { findTextBeside } from '../layout/findNearbyText';
 import type { Enclosure } from './findEnclosures';
@@ -16,21 +16,32 @@ const MIN_BUBBLE_SIZE = 0.9;
 /** Narrower than a word space and wider than the gap between letters. */
 const MIN_SIDE_CLEARANCE = 0.22;
 const MAX_LABEL_DISTANCE = 3;
+const MAX_BORDER_WIDTH = 0.4;
+const BORDER_WIDTH = 0.15;
 
 /** Above that of the counter of a capital D. */
 const MIN_SQUARE_RECTANGULARITY = 0.9;
+const MIN_SHARP_SQUARE_RECTANGULARITY = 0.96;
 const MIN_BUBBLE_RECTANGULARITY = 0.7;
-const MAX_SQUARE_ASPECT_RATIO = 1.3;
+const MAX_SQUARE_ASPECT_RATIO = 1.2;
 /** The counter of a letter O or a zero is taller than it is wide. */
-const MAX_BUBBLE_ASPECT_RATIO = 1.12;
+const MAX_BUBBLE_ASPECT_RATIO = 1.09;
+/** Relative to the capitals of the neighbouring text. */
+const MAX_LETTER_HEIGHT_RATIO = 1.3;
+const MAX_WORD_SPACE_RATIO = 0.8;
+
+function isSquare(enclosure: Enclosure): boolean {
+  return enclosure.rectangularity >= MIN_SQUARE_RECTANGULARITY;
+}
 
 function hasCheckboxShape(enclosure: Enclosure, textHeight: number): boolean {
   const { w, h, outline, rectangularity } = enclosure;
   const size = Math.max(outline.w, outline.h);
-  const aspectRatio = Math.max(w, h) / Math.min(w, h);
-  const hasThinOutline = size - Math.max(w, h) <= Math.max(0.4 * size, 0.6 * textHeight);
+  // Thresholding can add a pixel to either side length.
+  const aspectRatio = (Math.max(w, h) - 1) / Math.min(w, h);
+  const hasThinOutline = size - Math.max(w, h) <= 2 * MAX_BORDER_WIDTH * textHeight;
   if (size > MAX_CHECKBOX_SIZE * textHeight || !hasThinOutline) return false;
-  if (rectangularity >= MIN_SQUARE_RECTANGULARITY) {
+  if (isSquare(enclosure)) {
     return aspectRatio <= MAX_SQUARE_ASPECT_RATIO && size >= MIN_SQUARE_SIZE * textHeight;
   }
   return (
@@ -40,27 +51,45 @@ function hasCheckboxShape(enclosure: Enclosure, textHeight: number): boolean {
   );
 }
 
-function isPartOfWord({ outline }: Enclosure, { mask, textHeight }: PageLayout): boolean {
+/** A label may start right after a square, since few letters are square. A bubble needs space on both sides. */
+function isPartOfWord(enclosure: Enclosure, { mask, textHeight }: PageLayout): boolean {
+  const { outline } = enclosure;
   const w = MIN_SIDE_CLEARANCE * Math.max(textHeight, outline.h);
-  return [outline.x - w, outline.x + outline.w].some(
-    (x) => measureRowCoverage(mask, { x, y: outline.y, w, h: outline.h }, CORE_INK) > 0,
+  const [hasLeftNeighbor, hasRightNeighbor] = [outline.x - w, outline.x + outline.w].map(
+    (x) => measureRowCoverage(mask, { x, y: outline.y, w, h: outline.h }) > 0,
   );
+  return hasLeftNeighbor || (hasRightNeighbor && enclosure.rectangularity < MIN_SHARP_SQUARE_RECTANGULARITY);
 }
 
-function isForWriting({ outline, rectangularity }: Enclosure, page: PageLayout): boolean {
-  if (rectangularity < MIN_SQUARE_RECTANGULARITY || outline.h <= MAX_UNLABELED_SIZE * page.textHeight)
-    return false;
+function isForWriting({ outline }: Enclosure, page: PageLayout): boolean {
+  if (outline.h <= MAX_UNLABELED_SIZE * page.textHeight) return false;
   const { left, right } = findTextBeside(outline, MAX_LABEL_DISTANCE * page.textHeight, page);
   return left !== undefined || right === undefined;
 }
 
+/** Returns whether a circle is no taller than the word that it follows, as a letter O would be. */
+function isLetterO({ outline }: Enclosure, page: PageLayout): boolean {
+  const { left } = findTextBeside(outline, 0, page);
+  if (left === undefined || outline.h > MAX_LETTER_HEIGHT_RATIO * left.textHeight) return false;
+  const w = MAX_WORD_SPACE_RATIO * left.textHeight;
+  return measureRowCoverage(page.mask, { x: outline.x - w, y: outline.y, w, h: outline.h }) > 0;
+}
+
+/** Returns whether two enclosures are of one size and share a row or a column, as alternative answers do. */
+function areAlternatives(first: Enclosure, second: Enclosure): boolean {
+  const isAligned = Math.min(Math.abs(first.x - second.x), Math.abs(first.y - second.y)) < first.h / 3;
+  return first !== second && isAligned && Math.abs(first.h - second.h) < first.h / 5;
+}
+
 /** Returns the empty squares and bubbles that stand apart from the text. */
 export function findCheckboxes(enclosures: Enclosure[], page: PageLayout): ImageRect[] {
-  return enclosures
+  const candidates = enclosures
     .filter((enclosure) => enclosure.isEmpty && hasCheckboxShape(enclosure, page.textHeight))
-    .filter(
-      (enclosure) =>
-        !isPartOfWord(enclosure, page) && !isForWriting(enclosure, page) && !isShaded(enclosure, page),
-    )
-    .map(({ outline }) => expandRect(outline, 0));
+    .filter((enclosure) => !isPartOfWord(enclosure, page) && !isShaded(enclosure, page));
+  const squares = candidates.filter((candidate) => isSquare(candidate) && !isForWriting(candidate, page));
+  const circles = candidates.filter((candidate) => !isSquare(candidate) && !isLetterO(candidate, page));
+  const bubbles = circles.filter((circle) =>
+    [...circles, ...squares].some((other) => areAlternatives(circle, other)),
+  );
+  return [...squares, ...bubbles].map((checkbox) => expandRect(checkbox, BORDER_WIDTH * page.textHeight));
 }

@@ -4,6 +4,7 @@ import { CORE_INK } from '../ink/inkMask';
 import { invertRuns } from '../ink/pixelRuns';
 import type { PageLayout } from '../layout/analyzePage';
 import { containsRect, getRectArea } from '../layout/rectRelations';
+import { closeOpenTables } from './closeOpenTables';
 
 /** An area of paper with ink all around it: the inside of a box, a cell, a bubble or a letter. */
 export interface Enclosure extends ImageRect {
@@ -49,7 +50,7 @@ export function findEnclosures(page: PageLayout): Enclosure[] {
   const shapesBySize = page.shapes
     .filter(isLargeEnough)
     .sort((first, second) => getRectArea(first) - getRectArea(second));
-  const holes = findComponents(invertRuns(page.mask, page.inkRuns), 4).filter(isLargeEnough);
+  const holes = findComponents(invertRuns(page.mask, closeOpenTables(page)), 4).filter(isLargeEnough);
   return holes.flatMap((hole) => {
     const outline = shapesBySize.find((shape) => containsRect(shape, hole));
     if (outline === undefined) return [];

@@ -13,7 +13,7 @@ function readBackgroundLevel([x, y]: ImagePoint, { background, mask, skewSlope }
   const position = deskewRect({ x, y, w: 0, h: 0 }, mask, -skewSlope);
   const column = clampValue(Math.floor(position.x / BACKGROUND_BLOCK_SIZE), 0, background.width - 1);
   const row = clampValue(Math.floor(position.y / BACKGROUND_BLOCK_SIZE), 0, background.height - 1);
-  return background.data[row * background.width + column];
+  return background.values[row * background.width + column];
 }
 
 /** Returns whether `enclosure` is darker than the paper on all four sides. A shadow also covers one of them. */

@@ -1,28 +1,53 @@
+import type { Plane } from '../../scan/raster/plane';
 import { computeQuantile } from '../computeQuantile';
 import { BACKGROUND_BLOCK_SIZE } from './estimateBackground';
 import type { GrayImage } from './grayImage';
 import { CORE_INK, FAINT_INK, type InkMask } from './inkMask';
 
-/** Fractions of the background's brightness by which a pixel must be darker. */
-const MIN_FAINT_CONTRAST = 0.06;
-const MIN_CORE_CONTRAST = 0.14;
-/** Multiples of the noise level by which a pixel must be darker. */
-const MIN_FAINT_NOISE_RATIO = 3;
-const MIN_CORE_NOISE_RATIO = 5;
+/** How much darker than the background a pixel must be: the larger of a fraction of it and a multiple of the noise. */
+const PALE_LINE_CONTRAST = { fraction: 0.035, noiseRatio: 1.5 };
+const FAINT_CONTRAST = { fraction: 0.07, noiseRatio: 3.5 };
+const CORE_CONTRAST = { fraction: 0.14, noiseRatio: 5 };
 /** A background below this fraction of the paper's brightness is a banner or a picture, not a shadow. */
 const SOLID_INK_BRIGHTNESS = 0.33;
+const PAPER_QUANTILE = 0.75;
 /** A prime, so that the samples do not fall in columns. */
 const SAMPLE_STEP = 211;
+/** The distance in pixels of the furthest neighbour that is read. JPEG noise is correlated over less. */
+const NEIGHBOR_REACH = 4;
 
-/** Returns the paper's typical brightness and the approximate standard deviation of the noise. */
-function measurePaper({ data }: GrayImage): { paperLevel: number; noiseLevel: number } {
+/** The levels below which a pixel counts as each kind of ink, on one level of background. */
+interface InkLimits {
+  backgroundLevel: number;
+  isSolid: boolean;
+  paleLine: number;
+  faint: number;
+  core: number;
+}
+
+/** Returns the limits for each of the 256 background levels, from the paper's brightness and noise. */
+function buildInkLimits({ data }: GrayImage): InkLimits[] {
   const levels: number[] = [];
   const differences: number[] = [];
-  for (let index = BACKGROUND_BLOCK_SIZE; index < data.length; index += SAMPLE_STEP) {
+  for (let index = NEIGHBOR_REACH; index < data.length; index += SAMPLE_STEP) {
     levels.push(data[index]);
-    differences.push(Math.abs(data[index] - data[index - BACKGROUND_BLOCK_SIZE]));
+    differences.push(Math.abs(data[index] - data[index - NEIGHBOR_REACH]));
   }
-  return { paperLevel: computeQuantile(levels, 0.75), noiseLevel: computeQuantile(differences, 0.5) };
+  const paperLevel = computeQuantile(levels, PAPER_QUANTILE);
+  const noiseLevel = computeQuantile(differences, 0.5);
+  return Array.from({ length: 256 }, (_, backgroundLevel) => {
+    const [paleLine, faint, core] = [PALE_LINE_CONTRAST, FAINT_CONTRAST, CORE_CONTRAST].map(
+      ({ fraction, noiseRatio }) =>
+        backgroundLevel - Math.round(Math.max(fraction * backgroundLevel, noiseRatio * noiseLevel)),
+    );
+    return {
+      backgroundLevel,
+      isSolid: backgroundLevel < SOLID_INK_BRIGHTNESS * paperLevel,
+      paleLine,
+      faint,
+      core,
+    };
+  });
 }
 
 function findDarkestNeighbor({ data, width }: GrayImage, index: number): number {
@@ -39,34 +64,50 @@ function findDarkestNeighbor({ data, width }: GrayImage, index: number): number 
   );
 }
 
-/** Classifies each pixel of `image` by its contrast with `background`. A two-pixel border stays paper. */
-export function buildInkMask(image: GrayImage, background: GrayImage): InkMask {
-  const { data, width, height } = image;
-  const { paperLevel, noiseLevel } = measurePaper(image);
-  const output = new Uint8Array(data.length);
-  for (let blockIndex = 0; blockIndex < background.data.length; blockIndex++) {
-    const level = background.data[blockIndex];
-    const isSolid = level < SOLID_INK_BRIGHTNESS * paperLevel;
-    const faintLimit =
-      level - Math.round(Math.max(MIN_FAINT_CONTRAST * level, MIN_FAINT_NOISE_RATIO * noiseLevel));
-    const coreLimit =
-      level - Math.round(Math.max(MIN_CORE_CONTRAST * level, MIN_CORE_NOISE_RATIO * noiseLevel));
-    const left = (blockIndex % background.width) * BACKGROUND_BLOCK_SIZE;
-    const top = Math.floor(blockIndex / background.width) * BACKGROUND_BLOCK_SIZE;
-    const right = Math.min(left + BACKGROUND_BLOCK_SIZE, width - 2);
-    const bottom = Math.min(top + BACKGROUND_BLOCK_SIZE, height - 2);
-    for (let y = Math.max(top, 2); y < bottom; y++) {
-      for (let index = y * width + Math.max(left, 2); index < y * width + right; index++) {
-        if (isSolid) {
-          output[index] = CORE_INK;
-        } else if (data[index] < faintLimit) {
-          // The true edge of a blurred mark is where it is half as dark as at its centre.
-          const isCore =
-            data[index] < coreLimit && 2 * data[index] <= level + findDarkestNeighbor(image, index);
-          output[index] = isCore ? CORE_INK : FAINT_INK;
-        }
-      }
+function averageAlongAxis({ data }: GrayImage, index: number, stride: number): number {
+  let sum = 0;
+  for (let offset = -NEIGHBOR_REACH; offset <= NEIGHBOR_REACH; offset++) sum += data[index + offset * stride];
+  return sum / (2 * NEIGHBOR_REACH + 1);
+}
+
+function classifyPixel(image: GrayImage, index: number, limits: InkLimits): number {
+  const level = image.data[index];
+  if (level < limits.core) {
+    // The true edge of a blurred mark is where it is half as dark as at its centre.
+    return 2 * level <= limits.backgroundLevel + findDarkestNeighbor(image, index) ? CORE_INK : FAINT_INK;
+  }
+  if (level < limits.faint) return FAINT_INK;
+  if (findDarkestNeighbor(image, index) < limits.core) return 0;
+  // Noise averages out along a row or a column, and a pale line does not.
+  const lineLevel = Math.min(averageAlongAxis(image, index, 1), averageAlongAxis(image, index, image.width));
+  return lineLevel < limits.paleLine ? FAINT_INK : 0;
+}
+
+function classifyRow(image: GrayImage, y: number, limitsByBlock: InkLimits[], output: Uint8Array): void {
+  const { data, width } = image;
+  for (let column = 0; column < limitsByBlock.length; column++) {
+    const limits = limitsByBlock[column];
+    const startIndex = y * width + column * BACKGROUND_BLOCK_SIZE;
+    const endIndex = startIndex + BACKGROUND_BLOCK_SIZE;
+    for (let index = startIndex; index < endIndex; index++) {
+      if (limits.isSolid) output[index] = CORE_INK;
+      else if (data[index] < limits.paleLine) output[index] = classifyPixel(image, index, limits);
     }
   }
-  return { data: output, width, height };
+}
+
+/** Classifies each pixel of `image` by its contrast with `background`. The first and last rows stay paper. */
+export function buildInkMask(image: GrayImage, background: Plane): InkMask {
+  const limitsByLevel = buildInkLimits(image);
+  const data = new Uint8Array(image.data.length);
+  for (let row = 1; row < background.height - 1; row++) {
+    const limitsByBlock: InkLimits[] = [];
+    for (let column = 0; column < background.width; column++) {
+      limitsByBlock.push(limitsByLevel[background.values[row * background.width + column]]);
+    }
+    for (let y = row * BACKGROUND_BLOCK_SIZE; y < (row + 1) * BACKGROUND_BLOCK_SIZE; y++) {
+      classifyRow(image, y, limitsByBlock, data);
+    }
+  }
+  return { data, width: image.width, height: image.height };
 }

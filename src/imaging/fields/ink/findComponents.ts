@@ -67,3 +67,8 @@ export function findComponents(runs: PixelRun[], connectivity: 4 | 8): PixelComp
   }
   return groups.map(buildComponent);
 }
+
+/** Returns the fraction of its bounding rectangle that `component` fills. */
+export function getDensity({ pixelCount, w, h }: PixelComponent): number {
+  return pixelCount / (w * h);
+}

@@ -7,11 +7,21 @@ export interface GrayImage {
 }
 
 export function convertToGray({ data, width, height }: PixelImage): GrayImage {
+  const pixels = new DataView(data.buffer, data.byteOffset);
   const output = new Uint8Array(width * height);
   for (let index = 0; index < output.length; index++) {
-    output[index] = (77 * data[4 * index] + 150 * data[4 * index + 1] + 29 * data[4 * index + 2]) >> 8;
+    const pixel = pixels.getInt32(4 * index, true);
+    output[index] = (77 * (pixel & 0xff) + 150 * ((pixel >> 8) & 0xff) + 29 * ((pixel >> 16) & 0xff)) >> 8;
   }
   return { data: output, width, height };
+}
+
+function sumBlock({ data, width }: GrayImage, firstIndex: number, blockSize: number): number {
+  let sum = 0;
+  for (let rowStart = firstIndex; rowStart < firstIndex + blockSize * width; rowStart += width) {
+    for (let index = rowStart; index < rowStart + blockSize; index++) sum += data[index];
+  }
+  return sum;
 }
 
 /** Returns the mean of each square of `blockSize` pixels. Incomplete squares at the edges are dropped. */
@@ -22,12 +32,8 @@ export function averageBlocks(image: GrayImage, blockSize: number): GrayImage {
   const data = new Uint8Array(width * height);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
-      let sum = 0;
-      for (let row = 0; row < blockSize; row++) {
-        const offset = (y * blockSize + row) * image.width + x * blockSize;
-        for (let column = 0; column < blockSize; column++) sum += image.data[offset + column];
-      }
-      data[y * width + x] = sum / (blockSize * blockSize);
+      data[y * width + x] =
+        sumBlock(image, (y * image.width + x) * blockSize, blockSize) / (blockSize * blockSize);
     }
   }
   return { data, width, height };

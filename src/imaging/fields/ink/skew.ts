@@ -1,6 +1,7 @@
 import { getRectCenter } from '../../../domain/geometry/rects';
 import type { ImageRect, Size } from '../../../domain/geometry/types';
 import { CORE_INK, type InkMask } from './inkMask';
+import type { PixelRun } from './pixelRuns';
 
 /** About 4 degrees. Cropping has already removed any larger rotation. */
 const MAX_SLOPE = 0.07;
@@ -14,10 +15,11 @@ interface InkSamples {
 }
 
 /** Samples the bottom edges of marks, which lie along baselines and rules and are rare inside pictures. */
-function sampleBottomEdges({ data, width, height }: InkMask): InkSamples {
+function sampleBottomEdges({ data, width }: InkMask, inkRuns: PixelRun[]): InkSamples {
   const samples: InkSamples = { xOffsets: [], rows: [] };
-  for (let y = 0; y < height - 1; y++) {
-    for (let x = 0; x < width; x += SAMPLE_COLUMN_STEP) {
+  for (const { y, startX, endX } of inkRuns) {
+    const firstX = Math.ceil(startX / SAMPLE_COLUMN_STEP) * SAMPLE_COLUMN_STEP;
+    for (let x = firstX; x < endX; x += SAMPLE_COLUMN_STEP) {
       if (data[y * width + x] !== CORE_INK || data[(y + 1) * width + x] === CORE_INK) continue;
       samples.xOffsets.push(x - Math.round(width / 2));
       samples.rows.push(y);
@@ -40,8 +42,8 @@ function scoreSlope({ xOffsets, rows }: InkSamples, size: Size, slope: number): 
 }
 
 /** Returns the slope of the page's text lines, in pixels down per pixel to the right. */
-export function estimateSkewSlope(mask: InkMask): number {
-  const samples = sampleBottomEdges(mask);
+export function estimateSkewSlope(mask: InkMask, inkRuns: PixelRun[]): number {
+  const samples = sampleBottomEdges(mask, inkRuns);
   let best = { slope: 0, score: scoreSlope(samples, mask, 0) };
   for (const [range, step] of [
     [MAX_SLOPE, COARSE_SLOPE_STEP],
@@ -57,13 +59,12 @@ export function estimateSkewSlope(mask: InkMask): number {
 }
 
 /** Levels lines of `slope` with a vertical and a horizontal shear about the centre, which lose no pixel. */
-export function deskewMask(mask: InkMask, slope: number): InkMask {
+export function deskewMask(mask: InkMask, inkRuns: PixelRun[], slope: number): InkMask {
   if (slope === 0) return mask;
   const { data, width, height } = mask;
   const output = new Uint8Array(data.length);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      if (data[y * width + x] === 0) continue;
+  for (const { y, startX, endX } of inkRuns) {
+    for (let x = startX; x < endX; x++) {
       const outputY = y - Math.round((x - width / 2) * slope);
       const outputX = x + Math.round((outputY - height / 2) * slope);
       const isInside = outputX >= 0 && outputX < width && outputY >= 0 && outputY < height;

@@ -1,15 +1,17 @@
-import type { RecognizedWord } from '../../../domain/recognition/types';
+import { clampValue } from '../../../domain/geometry/clampValue';
 import type { ImageRect } from '../../../domain/geometry/types';
+import type { RecognizedWord } from '../../../domain/recognition/types';
 import type { PixelImage } from '../../pixelImage';
+import type { Plane } from '../../scan/raster/plane';
 import { buildInkMask } from '../ink/buildInkMask';
 import { estimateBackground } from '../ink/estimateBackground';
 import { findComponents, type PixelComponent } from '../ink/findComponents';
-import { averageBlocks, convertToGray, type GrayImage } from '../ink/grayImage';
-import { CORE_INK, FAINT_INK, type InkMask } from '../ink/inkMask';
-import { findInkRuns, type PixelRun } from '../ink/pixelRuns';
+import { averageBlocks, convertToGray } from '../ink/grayImage';
+import { CORE_INK, type InkMask } from '../ink/inkMask';
+import { filterRunPixels, findInkRuns, type PixelRun } from '../ink/pixelRuns';
 import { deskewMask, deskewRect, estimateSkewSlope } from '../ink/skew';
 import { estimateTextHeight } from './estimateTextHeight';
-import { findTextSpans, type TextSpan } from './findTextSpans';
+import { findTextSpans, selectGlyphs, type TextSpan } from './findTextSpans';
 
 /** Larger images are reduced by a whole factor. A printed dot is still two pixels wide after that. */
 const MAX_ANALYSIS_EDGE_PIXELS = 2700;
@@ -23,12 +25,13 @@ export interface PageLayout {
   shapes: PixelComponent[];
   /** Connected core ink: single glyphs and dots. */
   marks: PixelComponent[];
+  glyphs: ImageRect[];
   textSpans: TextSpan[];
   words: RecognizedWord[];
   /** The height of a capital letter of the body text. The detectors' lengths are multiples of it. */
   textHeight: number;
   /** The result of `estimateBackground`, which is not deskewed. */
-  background: GrayImage;
+  background: Plane;
   reductionFactor: number;
   skewSlope: number;
 }
@@ -42,17 +45,21 @@ export function analyzePage(image: PixelImage, words: RecognizedWord[]): PageLay
   const grayImage = averageBlocks(convertToGray(image), reductionFactor);
   const background = estimateBackground(grayImage);
   const skewedMask = buildInkMask(grayImage, background);
-  const skewSlope = estimateSkewSlope(skewedMask);
-  const mask = deskewMask(skewedMask, skewSlope);
-  const inkRuns = findInkRuns(mask, FAINT_INK);
-  const marks = findComponents(findInkRuns(mask, CORE_INK), 8);
+  const skewedRuns = findInkRuns(skewedMask);
+  const skewSlope = estimateSkewSlope(skewedMask, skewedRuns);
+  const mask = deskewMask(skewedMask, skewedRuns, skewSlope);
+  const inkRuns = mask === skewedMask ? skewedRuns : findInkRuns(mask);
+  const coreRuns = filterRunPixels(inkRuns, mask, (index) => mask.data[index] === CORE_INK);
+  const marks = findComponents(coreRuns, 8);
   const textHeight = estimateTextHeight(marks, mask);
+  const glyphs = selectGlyphs(marks, textHeight);
   return {
     mask,
     inkRuns,
     shapes: findComponents(inkRuns, 8),
     marks,
-    textSpans: findTextSpans(marks, textHeight),
+    glyphs,
+    textSpans: findTextSpans(glyphs, textHeight),
     words: words.map((word) => ({
       text: word.text,
       ...deskewRect(scaleRect(word, 1 / reductionFactor), mask, skewSlope),
@@ -66,5 +73,8 @@ export function analyzePage(image: PixelImage, words: RecognizedWord[]): PageLay
 
 /** Converts `rect` from the positions of `page` to those of the image that it was analysed from. */
 export function convertToImageRect(rect: ImageRect, page: PageLayout): ImageRect {
-  return scaleRect(deskewRect(rect, page.mask, -page.skewSlope), page.reductionFactor);
+  const { mask, skewSlope, reductionFactor } = page;
+  const { x, y, w, h } = deskewRect(rect, mask, -skewSlope);
+  const position = { x: clampValue(x, 0, mask.width - w), y: clampValue(y, 0, mask.height - h) };
+  return scaleRect({ ...position, w, h }, reductionFactor);
 }

@@ -1,3 +1,4 @@
+import { getHorizontalOverlap, getVerticalOverlap } from '../../../domain/geometry/rects';
 import type { ImageRect } from '../../../domain/geometry/types';
 
 export function containsRect(outer: ImageRect, inner: ImageRect): boolean {
@@ -11,4 +12,13 @@ export function containsRect(outer: ImageRect, inner: ImageRect): boolean {
 
 export function getRectArea(rect: ImageRect): number {
   return rect.w * rect.h;
+}
+
+export function intersectsRect(first: ImageRect, second: ImageRect): boolean {
+  return getVerticalOverlap(first, second) > 0 && getHorizontalOverlap(first, second) > 0;
+}
+
+/** Returns the longer side of `rect` divided by the shorter. */
+export function getAspectRatio({ w, h }: ImageRect): number {
+  return Math.max(w, h) / Math.min(w, h);
 }

@@ -1,0 +1,75 @@
+import { measureRowCoverage } from '../ink/inkMask';
+import type { PageLayout } from '../layout/analyzePage';
+import { findTextAbove, findTextBeside } from '../layout/findNearbyText';
+import type { Rule } from './findRules';
+import { isSeparator } from './isSeparator';
+import { findAdjacentRules } from './ruleNeighbors';
+
+// Lengths are in text heights.
+/** Longer than an em dash and shorter than three underscores. */
+const MIN_SOLID_WIDTH = 1.8;
+const MAX_ELLIPSIS_WIDTH = 2.2;
+const MIN_ELLIPSIS_BLANK_GAP = 0.35;
+const MIN_STANDALONE_WIDTH = 2.5;
+const MAX_NEIGHBOR_DISTANCE = 2.5;
+/** A blank lies on or below the baseline. Dashes, arrows and ornaments lie higher. */
+const MAX_BASELINE_ELEVATION = 0.22;
+const MIN_RULING_PITCH = 1.2;
+const MAX_RULING_PITCH = 5.5;
+const MAX_RULING_END_OFFSET = 3;
+const END_CLEARANCE = 0.4;
+
+/** Returns whether `rule` is a dash, or an ellipsis that ends a word. Three dots on their own are a blank. */
+function isPunctuation(rule: Rule, { mask, textHeight }: PageLayout): boolean {
+  if (!rule.isDotted) return rule.w < MIN_SOLID_WIDTH * textHeight;
+  const w = MIN_ELLIPSIS_BLANK_GAP * textHeight;
+  const gap = { x: rule.x - w, y: rule.y - textHeight, w, h: textHeight + rule.h };
+  return rule.w < MAX_ELLIPSIS_WIDTH * textHeight && measureRowCoverage(mask, gap) > 0;
+}
+
+/** Returns how far `rule` lies above the baseline of the text on each side of it, in text heights. */
+function measureElevations(rule: Rule, page: PageLayout): number[] {
+  const { textHeight } = page;
+  const writingArea = { x: rule.x, y: rule.y - textHeight, w: rule.w, h: textHeight };
+  const { left, right } = findTextBeside(writingArea, MAX_NEIGHBOR_DISTANCE * textHeight, page);
+  return [left, right]
+    .filter((span) => span !== undefined)
+    .map((span) => (span.baselineY - rule.y - rule.h) / textHeight);
+}
+
+/** Returns whether two rules are consecutive lines of one answer. The first may start late and the last end early. */
+function areRuledLines(upper: Rule | undefined, lower: Rule | undefined, page: PageLayout): boolean {
+  if (upper === undefined || lower === undefined) return false;
+  const pitch = (lower.y - upper.y) / page.textHeight;
+  const endOffset =
+    Math.min(Math.abs(upper.x - lower.x), Math.abs(upper.x + upper.w - lower.x - lower.w)) / page.textHeight;
+  const hasTextBetween = (findTextAbove(lower, page)?.y ?? 0) > upper.y;
+  return (
+    pitch >= MIN_RULING_PITCH &&
+    pitch <= MAX_RULING_PITCH &&
+    endOffset <= MAX_RULING_END_OFFSET &&
+    !hasTextBetween
+  );
+}
+
+/** Returns whether `rule` ends at an arrowhead, a tick or another part of a diagram. */
+function endsAtMark(rule: Rule, { mask, textHeight }: PageLayout): boolean {
+  const size = END_CLEARANCE * textHeight;
+  return [rule.x - size, rule.x + rule.w].some(
+    (x) => measureRowCoverage(mask, { x, y: rule.y - size, w: size, h: 2 * size }) > 0.5,
+  );
+}
+
+/** Decides from its surroundings whether `rule`, which has room above it, is meant to be written on. */
+export function isAnswerLine(rule: Rule, rules: Rule[], page: PageLayout): boolean {
+  if (isPunctuation(rule, page)) return false;
+
+  const elevations = measureElevations(rule, page);
+  if (elevations.length > 0) return rule.isDotted || Math.min(...elevations) <= MAX_BASELINE_ELEVATION;
+
+  const { above, below } = findAdjacentRules(rule, rules);
+  if (areRuledLines(above, rule, page) || areRuledLines(rule, below, page)) return true;
+
+  if (rule.w < MIN_STANDALONE_WIDTH * page.textHeight) return rule.isDotted;
+  return !endsAtMark(rule, page) && !isSeparator(rule, rules, page);
+}
