@@ -6,6 +6,7 @@ import { buildTextBlocks } from '../domain/recognition/buildTextBlocks';
 import { getParagraphs } from '../domain/recognition/paragraphs';
 import { replaceWordText } from '../domain/recognition/replaceWordText';
 import type { RecognizedBlock } from '../domain/recognition/types';
+import { ignoreError } from '../persistence/ignoreError';
 import type { FileStorage } from '../services/fileStorage';
 import type { ImageProcessor } from '../services/imageProcessor';
 import type { Notifier } from '../services/notifier';
@@ -14,6 +15,8 @@ import type { ContentStore } from './contentStore';
 import type { LibraryStore } from './libraryStore';
 
 export const RECOGNITION_TIMEOUT_MS = 30_000;
+/** Fields improve the reading order, but the text does not wait longer than this for them. */
+const LAYOUT_FIELDS_TIMEOUT_MS = 2000;
 /** An interrupted job runs once more. A page that crashes the recogniser then stays "failed". */
 const MAX_ATTEMPT_COUNT = 2;
 
@@ -80,12 +83,15 @@ export function createRecognitionStore(dependencies: RecognitionDependencies): R
   }
 
   /** Called between jobs, when a "running" page can only be one that a previous launch left unfinished. */
-  function findNextPage(): Worksheet | undefined {
-    const pages = libraryStore
+  function findUnfinishedPages(): Worksheet[] {
+    return libraryStore
       .getState()
       .items.flatMap((item) => item.pages)
-      .filter(({ ocrStatus }) => ocrStatus === 'pending' || ocrStatus === 'running')
-      .filter(({ id }) => !store.getState().unsavedFailureIds.includes(id));
+      .filter(({ ocrStatus }) => ocrStatus === 'pending' || ocrStatus === 'running');
+  }
+
+  function findNextPage(): Worksheet | undefined {
+    const pages = findUnfinishedPages().filter(({ id }) => !store.getState().unsavedFailureIds.includes(id));
     return pages.find(isPageOpen) ?? pages.at(0);
   }
 
@@ -98,19 +104,26 @@ export function createRecognitionStore(dependencies: RecognitionDependencies): R
   }
 
   async function analyzePage({ id, imageUri }: Worksheet): Promise<FinalStatus> {
+    const { readContent, updateContent } = contentStore.getState();
     // A PDF page arrives with its own text.
-    const storedBlocks = getParagraphs((await contentStore.getState().readContent(id)).textBlocks);
+    const storedBlocks = getParagraphs((await readContent(id)).textBlocks);
     const blocks = storedBlocks.length > 0 ? storedBlocks : await recognizeImage(imageUri);
     const words = blocks.flatMap((block) => block.lines).flatMap((line) => line.words);
     // Without fields the page is still read aloud, and text boxes are placed by a tap.
-    const answerFields = await imageProcessor.detectAnswerFields(imageUri, words).catch(() => []);
-    const textBlocks = buildTextBlocks(id, blocks, answerFields);
-    await contentStore.getState().updateContent(id, (content) => ({
-      ...content,
-      textBlocks,
-      // Answers and ticks refer to the fields that an interrupted job has already saved.
-      answerFields: content.answerFields.length > 0 ? content.answerFields : answerFields,
-    }));
+    const detection = imageProcessor.detectAnswerFields(imageUri, words).catch(() => []);
+
+    const layoutFields = await pTimeout(detection, {
+      milliseconds: LAYOUT_FIELDS_TIMEOUT_MS,
+      fallback: () => [],
+    });
+    const textBlocks = buildTextBlocks(id, blocks, layoutFields);
+    await updateContent(id, (content) => ({ ...content, textBlocks }));
+
+    const answerFields = await detection;
+    // Answers and ticks refer to the fields that an interrupted job has already saved.
+    await updateContent(id, (content) =>
+      content.answerFields.length > 0 ? content : { ...content, answerFields },
+    );
     return textBlocks.length > 0 ? 'done' : 'empty';
   }
 
@@ -125,9 +138,8 @@ export function createRecognitionStore(dependencies: RecognitionDependencies): R
 
   async function processPage(page: Worksheet): Promise<void> {
     const status = await attemptRecognition(page).catch((): FinalStatus => 'failed');
-    try {
-      await saveStatus(page.id, status);
-    } catch {
+    await saveStatus(page.id, status).catch(ignoreError);
+    if (findUnfinishedPages().some(({ id }) => id === page.id)) {
       store.setState(({ unsavedFailureIds }) => ({ unsavedFailureIds: [...unsavedFailureIds, page.id] }));
     }
     if (isPageOpen(page)) {

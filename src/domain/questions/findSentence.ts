@@ -10,13 +10,23 @@ import { BLANK_TEXT, type TextToken } from '../speech/types';
 
 const TITLE_ABBREVIATION = /^(?:Mr|Mrs|Ms|Dr|St|Sr|Sra|Mme)\.$/;
 
-/** The full stop of "3." or "Mrs." ends no sentence. */
-function isSentenceBoundary(previous: TextToken, next: TextToken, sentence: TextToken[]): boolean {
-  const isItemMarker = sentence.length === 1 && findItemMarker(previous.text) !== null;
-  const isContinued = startsWithLowercase(next.text) || next.text.startsWith('(');
-  return (
-    endsSentence(previous.text) && !isItemMarker && !isContinued && !TITLE_ABBREVIATION.test(previous.text)
-  );
+function hasWords(tokens: TextToken[]): boolean {
+  return tokens.some(({ text }) => hasLetterOrDigit(text) && findItemMarker(text) !== text);
+}
+
+/** The full stop of "3." or "Mrs." ends no sentence, and a blank between two sentences answers the first. */
+function splitIntoSentences(tokens: TextToken[]): TextToken[][] {
+  return splitIntoRuns(tokens, (previous, next, sentence) => {
+    const lastWord = sentence.findLast(({ text }) => text !== BLANK_TEXT)?.text ?? '';
+    if (!hasWords(sentence) || !endsSentence(lastWord) || TITLE_ABBREVIATION.test(lastWord)) {
+      return false;
+    }
+    if (next.text === BLANK_TEXT) {
+      const followingText = tokens[tokens.indexOf(next) + 1]?.text ?? '';
+      return previous.text !== BLANK_TEXT && !lastWord.endsWith('?') && startsWithLowercase(followingText);
+    }
+    return hasLetterOrDigit(next.text) && !startsWithLowercase(next.text);
+  });
 }
 
 /** Splits a row of labelled blanks, such as "Name ___ Date ___", into one part for each label. */
@@ -31,10 +41,11 @@ function splitFormRow(tokens: TextToken[]): TextToken[][] {
   return isFormRow ? parts : [tokens];
 }
 
-/** Returns the sentence of a paragraph's `tokens` that holds `blank`. A blank after a question belongs to it. */
+/** Returns the sentence of a paragraph's `tokens` that holds `blank`. */
 export function findSentence(tokens: TextToken[], blank: TextToken): TextToken[] {
-  const sentences = splitIntoRuns(tokens, isSentenceBoundary).flatMap(splitFormRow);
-  const index = sentences.findIndex((sentence) => sentence.includes(blank));
-  const hasWords = sentences[index].some(({ text }) => hasLetterOrDigit(text));
-  return hasWords ? sentences[index] : sentences.slice(Math.max(0, index - 1), index + 1).flat();
+  return (
+    splitIntoSentences(tokens)
+      .flatMap(splitFormRow)
+      .find((sentence) => sentence.includes(blank)) ?? tokens
+  );
 }

@@ -10,6 +10,8 @@ import type { RecognizedWord } from '../recognition/types';
 const MAX_TEXT_GAP = 0.9;
 /** In cell heights. Text further above the previous cell of a column is outside the table. */
 const MAX_ROW_GAP = 1.3;
+/** In cell heights. Lines further apart are in different rows. */
+const MAX_LINE_PITCH = 0.8;
 
 function isInColumn(rect: ImageRect, cell: ImageRect): boolean {
   return getHorizontalOverlap(rect, cell) > rect.w / 2;
@@ -48,7 +50,10 @@ export function findColumnHeading(cell: AnswerField, lines: ParagraphLine[], fie
       const rowGaps = otherWords
         .filter((word) => isSameRow(word, candidate))
         .map((word) => -getHorizontalOverlap(word, candidate));
-      const isSameCell = headingLines.length > 0 && gap <= MAX_TEXT_GAP * candidate.h;
+      const isSameCell =
+        headingLines.length > 0 &&
+        gap <= MAX_TEXT_GAP * candidate.h &&
+        gap + candidate.h < MAX_LINE_PITCH * cell.h;
       const isRunningText = Math.min(...rowGaps) < MAX_TEXT_GAP * candidate.h;
       if (isRunningText || (rowGaps.length === 0 && !isSameCell)) {
         break;

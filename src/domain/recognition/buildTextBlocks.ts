@@ -1,6 +1,6 @@
 import type { AnswerField, TextBlock } from '../content/types';
 import { computeMedian } from '../geometry/computeMedian';
-import { getBoundingRect } from '../geometry/rects';
+import { findNearestRect, getBoundingRect, getHorizontalOverlap, getRectCenter } from '../geometry/rects';
 import { buildTextRuns } from './layout/buildTextRuns';
 import { groupIntoParagraphs } from './layout/groupIntoParagraphs';
 import { estimateSlope, removeSkew } from './layout/skew';
@@ -20,6 +20,13 @@ function estimateTextHeight(lines: RecognizedLine[]): number {
   );
 }
 
+/** A recogniser can read a rule or a dot leader as punctuation, or as letters such as "eeee". */
+function isPrintedWord(word: RecognizedWord, answerFields: AnswerField[]): boolean {
+  const field = findNearestRect(answerFields, getRectCenter(word), 0);
+  const isWithinRule = field?.kind === 'line' && getHorizontalOverlap(field, word) >= word.w - word.h / 2;
+  return hasLetterOrDigit(word.text) && !isWithinRule;
+}
+
 /** Returns the lines of each paragraph, in reading order. The order and grouping of `blocks` are not used. */
 function analyzeLayout(blocks: RecognizedBlock[], answerFields: AnswerField[]): TextRun[][] {
   const lines = blocks.flatMap((block) => block.lines);
@@ -31,7 +38,9 @@ function analyzeLayout(blocks: RecognizedBlock[], answerFields: AnswerField[]): 
   const blanks = answerFields.filter(({ kind }) => kind === 'line').map((field) => removeSkew(field, slope));
   return splitIntoColumns(buildTextRuns(lineWords, blanks, textHeight), textHeight)
     .flatMap((column) => groupIntoParagraphs(column, textHeight))
-    .filter((paragraph) => paragraph.some(({ text }) => hasLetterOrDigit(text)));
+    .filter((paragraph) =>
+      paragraph.some(({ words }) => words.some((word) => isPrintedWord(word, answerFields))),
+    );
 }
 
 /**

@@ -4,8 +4,8 @@ const BULLET = /^[•●▪◦►▶*©®—–-](?=\s|$)/;
 const SENTENCE_END = /[.?!。？！]["'”’»)\]]?$/;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
-/** A run of underscores or dashes, or dots that are longer than an ellipsis or follow an operator. */
-export const PRINTED_BLANK = /(_+|\.{4,}|[.…]*…[.…]+|[-—–]{3,}|(?<=[=+×÷−])(?:\.{2,}|…))/;
+/** A run of underscores or dashes, or a dot leader that is longer than an ellipsis. */
+export const PRINTED_BLANK = /(_+|\.{4,}|[.…]*…[.…]+|[-—–]{3,})/;
 
 /** Returns the number, letter or bullet that `text` starts with, or null when it is not a list item. */
 export function findItemMarker(text: string): string | null {

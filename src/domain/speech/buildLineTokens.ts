@@ -27,6 +27,10 @@ function joinWordParts(words: TextBlock[]): PositionedToken[] {
   }));
 }
 
+function markEllipsesAsBlanks(word: PositionedToken): PositionedToken {
+  return { ...word, text: word.text.replace(/[.…]{2,}|…/g, (dots) => '_'.repeat(dots.length)) };
+}
+
 function isInsideField(rect: ImageRect, fields: AnswerField[]): boolean {
   return fields.some((field) => getHorizontalOverlap(rect, field) > MAX_FIELD_COVERAGE * rect.w);
 }
@@ -64,7 +68,9 @@ function mergeBlanks(tokens: PositionedToken[]): PositionedToken[] {
 
 /** Returns the words of `line` with a blank at each of `fields`, however the recogniser reported those. */
 export function buildLineTokens(line: ParagraphLine, fields: AnswerField[]): TextToken[] {
-  const wordTokens = joinWordParts(line.words).flatMap((word) => splitAtBlanks(word, fields));
+  const wordTokens = joinWordParts(line.words)
+    .map((word) => (line.text.includes('=') ? markEllipsesAsBlanks(word) : word))
+    .flatMap((word) => splitAtBlanks(word, fields));
   const tokens = mergeBlanks(fields.reduce(insertField, wordTokens));
   return tokens.map((token, index) => {
     const previous = tokens[index - 1];

@@ -13,9 +13,9 @@ import { buildParagraphTokens, type RecognizedContent } from './buildParagraphTo
 import type { SpeechSelection } from './types';
 
 /** In points. */
-const OUTLINE_PADDING = { min: 1, max: 4 };
-const BUTTON_DIAMETER = { min: 11, max: 24 };
-const BUTTON_GAP = 2;
+const OUTLINE_PADDING = { min: 1, max: 5 };
+const BUTTON_DIAMETER = { min: 11, max: 28 };
+const BUTTON_GAP = 3;
 /** In word heights. A tap in the space between two words goes to the nearer one. */
 const WORD_TAP_TOLERANCE = 0.35;
 

@@ -3,6 +3,7 @@ import pTimeout from 'p-timeout';
 import { selectVoice } from '../../domain/speech/selectVoice';
 import { splitSpeechText } from '../../domain/speech/splitSpeechText';
 import type { SpeechVoice } from '../../domain/speech/types';
+import { ignoreError } from '../../persistence/ignoreError';
 import type { SpeechSynthesizer, Utterance } from '../../services/speechSynthesizer';
 
 /** The engines report most failures by never starting. */
@@ -89,7 +90,7 @@ export function createSpeechPlayer(synthesizer: SpeechSynthesizer): SpeechPlayer
     if (activeRequest) {
       activeRequest = null;
       // An engine that rejects a stop is not speaking.
-      synthesizer.stopSpeech().catch(() => {});
+      synthesizer.stopSpeech().catch(ignoreError);
     }
   }
 

@@ -1,6 +1,6 @@
 import { getBoundingRect, getVerticalOverlap } from '../../geometry/rects';
 import { groupIntoRows, isSameRow, splitIntoRuns } from '../rows';
-import { findItemMarker, findItemNumber, startsWithLowercase } from '../textPatterns';
+import { endsSentence, findItemMarker, findItemNumber, startsWithLowercase } from '../textPatterns';
 import type { TextRun } from './textRuns';
 
 /** In text heights. A line of a text column is at least this wide; a table cell is usually narrower. */
@@ -52,6 +52,13 @@ function hasTableRows(left: TextRun[], right: TextRun[], textHeight: number): bo
   );
 }
 
+/** Returns whether each row is one sentence, whose halves a blank separates. */
+function hasSentenceRows(left: TextRun[], right: TextRun[]): boolean {
+  const areRowsNumbered = getItemNumbers(left).length === getRowStarts(left).length;
+  const doRowsEndSentences = right.every(({ text }) => endsSentence(text));
+  return (areRowsNumbered || doRowsEndSentences) && !left.some(({ text }) => endsSentence(text));
+}
+
 /** Returns whether `left` is read to its end before `right`. Otherwise they are read row by row. */
 export function isColumnPair(left: TextRun[], right: TextRun[], textHeight: number): boolean {
   if (
@@ -71,6 +78,8 @@ export function isColumnPair(left: TextRun[], right: TextRun[], textHeight: numb
   return (
     sides.every(isEquationList) ||
     sides.every((runs) => getRowStarts(runs).some(({ text }) => findItemMarker(text))) ||
-    (sides.every((runs) => isRunningText(runs, textHeight)) && !hasTableRows(left, right, textHeight))
+    (sides.every((runs) => isRunningText(runs, textHeight)) &&
+      !hasTableRows(left, right, textHeight) &&
+      !hasSentenceRows(left, right))
   );
 }

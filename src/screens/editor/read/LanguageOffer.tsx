@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
-import { IconCircle } from '../../../components/IconCircle';
 import { SPACING } from '../../../theme/metrics';
 import { FloatingCard } from './FloatingCard';
 import { usePageLanguage } from './usePageLanguage';
@@ -16,7 +15,7 @@ export function LanguageOffer(): ReactElement | null {
   }
   return (
     <FloatingCard
-      leading={<IconCircle icon={Languages} variant="tinted" />}
+      icon={Languages}
       title={`This page looks like ${language.name}`}
       message="Choose the voice for this worksheet."
     >

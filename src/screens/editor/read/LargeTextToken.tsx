@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -33,13 +33,13 @@ export function LargeTextToken({
   const isWideWindow = useIsWideWindow();
   const { speechStore } = useStores();
   const isSpoken = useStore(speechStore, ({ spokenWordIds }) => spokenWordIds.includes(token.wordIds[0]));
-  const layoutRef = useRef<LayoutRectangle>(null);
+  const [layout, setLayout] = useState<LayoutRectangle>();
 
   useEffect(() => {
-    if (isSpoken && layoutRef.current) {
-      onSpoken(layoutRef.current);
+    if (isSpoken && layout) {
+      onSpoken(layout);
     }
-  }, [isSpoken, onSpoken]);
+  }, [isSpoken, layout, onSpoken]);
 
   if (token.text === BLANK_TEXT) {
     const shapeStyle = isCheckboxToken(token) ? styles.checkbox : styles.blank;
@@ -57,9 +57,7 @@ export function LargeTextToken({
       testID={isSpoken ? 'large-word-highlight' : undefined}
       accessibilityHint={isCorrecting ? 'Fixes this word' : 'Reads this word aloud'}
       onPress={() => onPress(token.wordIds)}
-      onLayout={({ nativeEvent }) => {
-        layoutRef.current = nativeEvent.layout;
-      }}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
       style={[
         styles.word,
         isCorrecting && { backgroundColor: palette.surfaceSelected },

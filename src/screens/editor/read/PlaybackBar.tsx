@@ -1,10 +1,11 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Square from 'lucide-react-native/icons/square';
-import { type ReactElement, useState } from 'react';
+import { forwardRef, type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -18,6 +19,11 @@ import { useParagraphPosition } from './useParagraphPosition';
 
 /** A narrower window has no room for the word on the Play button. */
 const MIN_LABELED_WINDOW_WIDTH = 375;
+
+/** An outlined square looks like a checkbox. */
+const FilledSquare: LucideIcon = forwardRef(function FilledSquare({ color }, _ref) {
+  return <Square size={16} color={color} fill={color} />;
+});
 
 export function PlaybackBar({ onOpenLargeText }: { onOpenLargeText?: () => void }): ReactElement {
   const { speechStore } = useStores();
@@ -33,7 +39,7 @@ export function PlaybackBar({ onOpenLargeText }: { onOpenLargeText?: () => void 
   }
 
   const mainAction = isSpeaking
-    ? { label: 'Stop', icon: Square, onPress: stopSpeech }
+    ? { label: 'Stop', icon: FilledSquare, onPress: stopSpeech }
     : { label: 'Play', icon: Play, onPress: () => speakParagraph(currentIndex) };
 
   return (

@@ -2,17 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton } from '../../../components/ActionButton';
-import { IconCircle } from '../../../components/IconCircle';
-import { Spinner } from '../../../components/Spinner';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCurrentWorksheet } from '../../../hooks/useCurrentPage';
 import { useServices, useStores } from '../../../hooks/useDependencies';
 import { describeSaveError } from '../../../stores/describeSaveError';
-import { MIN_TOUCH_TARGET } from '../../../theme/metrics';
 import { FloatingCard } from './FloatingCard';
 
 const RUNNING_TITLE = 'Finding the text…';
@@ -20,17 +16,7 @@ const RUNNING_TITLE = 'Finding the text…';
 function RunningCard(): ReactElement {
   const { notifier } = useServices();
   useEffect(() => notifier.announceText(RUNNING_TITLE), [notifier]);
-  return (
-    <FloatingCard
-      leading={
-        <View style={styles.spinner}>
-          <Spinner />
-        </View>
-      }
-      title={RUNNING_TITLE}
-      message="You can type or draw while you wait."
-    />
-  );
+  return <FloatingCard title={RUNNING_TITLE} message="You can type or draw while you wait." />;
 }
 
 function FailureCard({ worksheetId }: { worksheetId: string }): ReactElement {
@@ -44,7 +30,8 @@ function FailureCard({ worksheetId }: { worksheetId: string }): ReactElement {
   );
   return (
     <FloatingCard
-      leading={<IconCircle icon={CircleAlert} variant="destructive" />}
+      icon={CircleAlert}
+      tone="error"
       title="Couldn't read this page"
       message="You can still type and draw on it."
     >
@@ -66,13 +53,9 @@ export function RecognitionStatus(): ReactElement {
   }
   return (
     <FloatingCard
-      leading={<IconCircle icon={ScanText} variant="tinted" />}
+      icon={ScanText}
       title="No text found"
       message="You can still type and draw. To listen, take a closer photo in good light."
     />
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, justifyContent: 'center' },
-});

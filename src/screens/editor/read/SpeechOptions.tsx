@@ -2,11 +2,9 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { IconCircle } from '../../../components/IconCircle';
 import { LabeledSlider } from '../../../components/LabeledSlider';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '../../../domain/preferences/settings';
-import { formatSpeechRate } from '../../../domain/speech/formatSpeechRate';
 import { useStores } from '../../../hooks/useDependencies';
 import { FloatingCard } from './FloatingCard';
 import { usePageLanguage } from './usePageLanguage';
@@ -27,9 +25,9 @@ export function SpeechOptions(): ReactElement {
 
   return (
     <FloatingCard
-      leading={<IconCircle icon={Gauge} variant="tinted" />}
+      icon={Gauge}
       title="Reading speed"
-      message={speechRate === 1 ? 'Normal' : `${formatSpeechRate(speechRate)} normal speed`}
+      message={speechRate === 1 ? 'Normal' : `${speechRate < 1 ? 'Slower' : 'Faster'} than normal`}
     >
       <LabeledSlider
         label="Reading speed"
