@@ -1,5 +1,5 @@
 import type { Quadrilateral, Size } from '../../../domain/geometry/types';
-import { computeHomography, type HomogeneousVector } from './homography';
+import { computeHomography } from './homography';
 
 /** The focal length of a phone's main camera (28 mm equivalent), as a fraction of the image diagonal. */
 const TYPICAL_FOCAL_LENGTH_RATIO = 0.65;
@@ -10,8 +10,28 @@ const LOG_ZOOM_DEVIATION = 0.3;
 /** Standard deviation of the cosine of the page's corner angle, caused by curl and by corner errors. */
 const COSINE_DEVIATION = 0.01;
 
-function unprojectAxis([x, y, w]: HomogeneousVector, imageSize: Size, focalLength: number): number[] {
-  return [x - (w * imageSize.width) / 2, y - (w * imageSize.height) / 2, w * focalLength];
+export interface PageShape {
+  /** Width divided by height. */
+  aspectRatio: number;
+  /** The cosine of the angle between the page's axes, which is 0 for a rectangle. */
+  cornerCosine: number;
+}
+
+/** Returns the shape of the parallelogram that a camera at `zoom` would show as `corners`. */
+export function unprojectPage(corners: Quadrilateral, { width, height }: Size, zoom = 1): PageShape {
+  const { uAxis, vAxis } = computeHomography(corners);
+  const focalLength = zoom * TYPICAL_FOCAL_LENGTH_RATIO * Math.hypot(width, height);
+  const [[ux, uy, uz], [vx, vy, vz]] = [uAxis, vAxis].map(([x, y, w]) => [
+    x - (w * width) / 2,
+    y - (w * height) / 2,
+    w * focalLength,
+  ]);
+  const pageWidth = Math.hypot(ux, uy, uz);
+  const pageHeight = Math.hypot(vx, vy, vz);
+  return {
+    aspectRatio: pageWidth / pageHeight,
+    cornerCosine: (ux * vx + uy * vy + uz * vz) / (pageWidth * pageHeight),
+  };
 }
 
 /**
@@ -22,18 +42,10 @@ function unprojectAxis([x, y, w]: HomogeneousVector, imageSize: Size, focalLengt
  * the distance from a typical focal length.
  */
 export function estimateAspectRatio(corners: Quadrilateral, imageSize: Size): number {
-  const { uAxis, vAxis } = computeHomography(corners);
-  const typicalFocalLength = TYPICAL_FOCAL_LENGTH_RATIO * Math.hypot(imageSize.width, imageSize.height);
-
   const estimates = LOG_ZOOM_FACTORS.map((logZoom) => {
-    const focalLength = typicalFocalLength * Math.exp(logZoom);
-    const [ux, uy, uz] = unprojectAxis(uAxis, imageSize, focalLength);
-    const [vx, vy, vz] = unprojectAxis(vAxis, imageSize, focalLength);
-    const width = Math.hypot(ux, uy, uz);
-    const height = Math.hypot(vx, vy, vz);
-    const cosine = (ux * vx + uy * vy + uz * vz) / (width * height);
-    const cost = (cosine / COSINE_DEVIATION) ** 2 + (logZoom / LOG_ZOOM_DEVIATION) ** 2;
-    return { aspectRatio: width / height, cost };
+    const { aspectRatio, cornerCosine } = unprojectPage(corners, imageSize, Math.exp(logZoom));
+    const cost = (cornerCosine / COSINE_DEVIATION) ** 2 + (logZoom / LOG_ZOOM_DEVIATION) ** 2;
+    return { aspectRatio, cost };
   });
   return estimates.reduce((best, estimate) => (estimate.cost < best.cost ? estimate : best)).aspectRatio;
 }

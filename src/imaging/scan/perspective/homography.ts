@@ -1,7 +1,7 @@
 import type { ImagePoint, Quadrilateral } from '../../../domain/geometry/types';
 
 /** A point or a direction in homogeneous image coordinates. */
-export type HomogeneousVector = [x: number, y: number, w: number];
+type HomogeneousVector = [x: number, y: number, w: number];
 
 /** The columns of a 3 x 3 matrix that maps (u, v) to `u * uAxis + v * vAxis + origin`. */
 export interface Homography {

@@ -1,3 +1,4 @@
+import { computeMedian } from '../../../domain/geometry/computeMedian';
 import type { ColorPlanes } from './plane';
 
 /** A colour in logarithmic opponent coordinates, so a neutral shadow changes only `lightness`. */
@@ -24,11 +25,14 @@ export function getChromaDistance(first: LogColor, second: LogColor): number {
 
 /** Returns the median of each coordinate. `colors` must not be empty. */
 export function getMedianColor(colors: LogColor[]): LogColor {
-  const getMedian = (coordinate: keyof LogColor): number =>
-    new Float32Array(colors.map((color) => color[coordinate])).sort()[Math.floor(colors.length / 2)];
   return {
-    lightness: getMedian('lightness'),
-    redness: getMedian('redness'),
-    yellowness: getMedian('yellowness'),
+    lightness: computeMedian(colors.map((color) => color.lightness)),
+    redness: computeMedian(colors.map((color) => color.redness)),
+    yellowness: computeMedian(colors.map((color) => color.yellowness)),
   };
+}
+
+/** Returns the blue channel: under the same light, white paper is bluer than a desk of equal lightness. */
+export function getWhiteness({ lightness, yellowness }: LogColor): number {
+  return lightness - (2 / 3) * yellowness;
 }
