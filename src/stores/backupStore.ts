@@ -46,7 +46,7 @@ export interface BackupState {
   createBackup(): Promise<void>;
   /** Merges a zip file from the file picker into the library. The outcome is in `result`. */
   restoreBackup(): Promise<void>;
-  /** Stops the active operation before its next page, and undoes what it has written. */
+  /** Stops the active operation after its current page, and undoes what it has written. */
   cancelOperation(): void;
   dismissResult(): void;
 }

@@ -20,7 +20,7 @@ export const manifestSchema = v.object({
 export type Manifest = v.InferOutput<typeof manifestSchema>;
 export type ArchivedItem = Manifest['items'][number];
 
-/** Called before each page. It may throw in order to cancel the operation. */
+/** Called between pages. It may throw in order to cancel the operation. */
 export type ProgressListener = (completedCount: number, totalCount: number) => void;
 
 export function getContentPath(worksheetId: string): string {

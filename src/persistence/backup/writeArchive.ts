@@ -66,5 +66,6 @@ export async function writeArchive(request: ArchiveRequest): Promise<ArchiveSumm
   const manifestJson = serializeValue(manifestSchema, { folders, items: archivedItems, missingImagePaths });
   await zipWriter.writeEntry(MANIFEST_PATH, strToU8(manifestJson));
   await zipWriter.finishZip();
+  onProgress(pages.length, pages.length);
   return { itemCount: archivedItems.length, skippedPageCount: pages.length - writtenPages.size };
 }

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import type { AnswerField, Stroke, TextBlock, TextBox, WorksheetContent } from '../../domain/content/types';
-import type { ImagePoint } from '../../domain/geometry/types';
 import { assertWithinLimit } from '../../domain/library/limits';
 import { memoizeByIdentity } from '../../domain/memoizeByIdentity';
 import { parseValue, SCHEMA_VERSION } from '../storedValue';
@@ -27,8 +26,8 @@ const ENVELOPE_BYTE_COUNT = 100;
 
 const textEncoder = new TextEncoder();
 
-/** The polylines that loaded strokes were decoded from, so that the first edit does not encode them again. */
-const loadedPolylines = new WeakMap<ImagePoint[], string>();
+/** The validated tuples that strokes were loaded from, so that they are not encoded again. */
+const loadedTuples = new WeakMap<Stroke, v.InferOutput<typeof strokeSchema>>();
 
 function buildFragment<Input>(schema: v.GenericSchema<Input>, input: Input): JsonFragment {
   const json = JSON.stringify(v.parse(schema, input));
@@ -51,6 +50,16 @@ const encodeTextBlocks = memoizeByIdentity((textBlocks: TextBlock[]) => {
   return buildFragment(contentSchema.entries.textBlocks, tuples);
 });
 
+function encodeStroke(stroke: Stroke): JsonFragment {
+  const loadedTuple = loadedTuples.get(stroke);
+  if (loadedTuple) {
+    const asciiJson = JSON.stringify(loadedTuple);
+    return { json: asciiJson, byteCount: asciiJson.length };
+  }
+  const { tool, color, width, z, points } = stroke;
+  return buildFragment(strokeSchema, [tool, color, width, z, encodePolyline(points)]);
+}
+
 interface ListEncoder<Element> {
   getJson(elements: Element[]): string;
   getByteCount(elements: Element[]): number;
@@ -70,9 +79,7 @@ function createListEncoder<Element extends object>(
 
 const answerFieldEncoder = createListEncoder((field: AnswerField) => buildFragment(answerFieldSchema, field));
 const textBoxEncoder = createListEncoder((textBox: TextBox) => buildFragment(textBoxSchema, textBox));
-const strokeEncoder = createListEncoder(({ tool, color, width, z, points }: Stroke) =>
-  buildFragment(strokeSchema, [tool, color, width, z, loadedPolylines.get(points) ?? encodePolyline(points)]),
-);
+const strokeEncoder = createListEncoder(encodeStroke);
 
 /** Returns an upper bound for the stored size in bytes, within ENVELOPE_BYTE_COUNT of it. */
 export function measureContent(content: WorksheetContent): number {
@@ -120,10 +127,12 @@ export function parseContent(worksheetId: string, json: string): WorksheetConten
     })),
     answerFields: stored.answerFields,
     textBoxes: stored.textBoxes.map((textBox) => ({ ...textBox, worksheetId })),
-    strokes: stored.strokes.map(([tool, color, width, z, polyline], index) => {
+    strokes: stored.strokes.map((tuple, index) => {
+      const [tool, color, width, z, polyline] = tuple;
       const points = decodePolyline(polyline);
-      loadedPolylines.set(points, polyline);
-      return { id: `${worksheetId}:stroke:${index}`, worksheetId, tool, color, width, points, z };
+      const stroke = { id: `${worksheetId}:stroke:${index}`, worksheetId, tool, color, width, points, z };
+      loadedTuples.set(stroke, tuple);
+      return stroke;
     }),
   };
 }

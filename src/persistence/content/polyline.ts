@@ -40,29 +40,31 @@ export function encodePolyline(points: ImagePoint[]): string {
   return polyline;
 }
 
+/** One loop without helper calls, because without a JIT it is most of the time taken to open a page. */
 export function decodePolyline(polyline: string): ImagePoint[] {
   const points: ImagePoint[] = [];
-  let characterIndex = 0;
-
-  function readInteger(): number {
-    let bits = 0;
-    let shift = 0;
-    let group: number;
-    do {
-      group = polyline.charCodeAt(characterIndex) - FIRST_CHARACTER_CODE;
-      characterIndex += 1;
-      bits |= (group & VALUE_MASK) << shift;
-      shift += BITS_PER_CHARACTER;
-    } while (group >= CONTINUATION_BIT);
-    return bits & 1 ? ~(bits >> 1) : bits >> 1;
-  }
-
   let x = 0;
   let y = 0;
-  while (characterIndex < polyline.length) {
-    x += readInteger();
-    y += readInteger();
-    points.push([x / UNITS_PER_PIXEL, y / UNITS_PER_PIXEL]);
+  let isReadingX = true;
+  let bits = 0;
+  let shift = 0;
+  for (let index = 0; index < polyline.length; index += 1) {
+    const group = polyline.charCodeAt(index) - FIRST_CHARACTER_CODE;
+    bits |= (group & VALUE_MASK) << shift;
+    if (group >= CONTINUATION_BIT) {
+      shift += BITS_PER_CHARACTER;
+      continue;
+    }
+    const difference = bits & 1 ? ~(bits >> 1) : bits >> 1;
+    if (isReadingX) {
+      x += difference;
+    } else {
+      y += difference;
+      points.push([x / UNITS_PER_PIXEL, y / UNITS_PER_PIXEL]);
+    }
+    isReadingX = !isReadingX;
+    bits = 0;
+    shift = 0;
   }
   return points;
 }

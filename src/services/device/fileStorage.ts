@@ -1,7 +1,6 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
 import type { FileLocation, FileStorage, StorageDirectory } from '../fileStorage';
-import { StorageFullError } from '../storageFullError';
 import { translateStorageError } from './translateStorageError';
 
 /** Where Expo's camera, pickers, manipulator and printer write, on both platforms. */
@@ -19,9 +18,6 @@ const LIBRARY_CACHE_DIRECTORY_NAMES = [
  */
 const MIN_LEFTOVER_AGE_MS = 60 * 60 * 1000;
 
-/** iOS reports a full disk in the user's language, so a failed write with less free space counts as one. */
-const LOW_DISK_SPACE_BYTE_COUNT = 20_000_000;
-
 /** File handles are synchronous. A loop of reads lets touches and rendering through this often. */
 const MAX_BLOCKING_DURATION_MS = 100;
 
@@ -38,19 +34,11 @@ function runWithHandle<Result>(file: File, mode: FileMode, task: (handle: FileHa
   }
 }
 
-function translateWriteError(cause: unknown): Error {
-  const error = translateStorageError(cause);
-  // Typed as a number, but null when iOS cannot read the volume's attributes.
-  const availableByteCount: number | null = Paths.availableDiskSpace;
-  const isDiskSpaceLow = availableByteCount !== null && availableByteCount < LOW_DISK_SPACE_BYTE_COUNT;
-  return isDiskSpaceLow ? new StorageFullError(error.message, { cause }) : error;
-}
-
 export function createDeviceFileStorage(): FileStorage {
   const directories: Record<StorageDirectory, Directory> = {
-    pages: new Directory(Paths.document, 'pages'),
-    thumbnails: new Directory(Paths.document, 'thumbnails'),
-    temporary: new Directory(Paths.cache, 'temporary'),
+    pages: new Directory(Paths.document, 'pages/'),
+    thumbnails: new Directory(Paths.document, 'thumbnails/'),
+    temporary: new Directory(Paths.cache, 'temporary/'),
   };
   // A launch resolves two URIs for each worksheet, so they are built without a native call.
   const directoryUris: Record<StorageDirectory, string> = {
@@ -77,7 +65,7 @@ export function createDeviceFileStorage(): FileStorage {
       directories[location.directory].create({ intermediates: true, idempotent: true });
       await writeContents(new File(getFileUri(location)));
     } catch (error) {
-      throw translateWriteError(error);
+      throw translateStorageError(error);
     }
   }
 

@@ -30,7 +30,7 @@ export function describeBackup(
     ? {
         kind: 'success',
         title: 'Backup created',
-        detail: `${contents} Keep the file somewhere other than this device.`,
+        detail: `${contents} Check that you saved it somewhere other than this device.`,
       }
     : {
         kind: 'warning',

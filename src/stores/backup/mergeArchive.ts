@@ -76,12 +76,12 @@ export async function mergeArchive(
       },
       loadContent: () => archive.readContent(archivedPage.id, id),
       async writeFiles() {
-        listeners.onWriteProgress(writtenPageCount, pageCount);
         for (const directory of PAGE_DIRECTORIES.filter((name) => archive.hasImage(name, archivedPage.id))) {
           const bytes = await archive.readImage(directory, archivedPage.id);
           await context.fileStorage.writeBytes(getPageFileLocation(directory, id), bytes);
         }
         writtenPageCount += 1;
+        listeners.onWriteProgress(writtenPageCount, pageCount);
       },
     };
   }

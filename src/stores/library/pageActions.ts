@@ -47,10 +47,10 @@ export async function deletePage(context: DataContext, itemId: string, worksheet
   if (pages.length === 0) {
     await deleteItem(context, itemId);
   } else if (pages.length < item.pages.length) {
-    await context.libraryRepository.deletePage(worksheetId);
     const remainingItem = touchItem({ ...item, pages });
-    // The page is already deleted. This write only dates the change, and fails on a full disk.
-    await context.libraryRepository.writeItem(remainingItem).catch(ignoreError);
+    // Written first, so that a kill cannot make the item look older than a backup. A full disk skips it.
+    await context.libraryRepository.writeWorksheet(remainingItem.pages[0]).catch(ignoreError);
+    await context.libraryRepository.deletePage(worksheetId);
     publishItem(context, remainingItem);
   }
 }

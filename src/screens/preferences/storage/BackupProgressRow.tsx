@@ -21,7 +21,7 @@ interface BackupProgressRowProps {
 
 export function BackupProgressRow({ progress, onCancel }: BackupProgressRowProps): ReactElement {
   const { phase, completedCount, totalCount } = progress;
-  const label = `${PHASE_LABELS[phase]} ${completedCount + 1} of ${totalCount}`;
+  const label = `${PHASE_LABELS[phase]} ${Math.min(completedCount + 1, totalCount)} of ${totalCount}`;
   return (
     <View style={styles.row}>
       <View style={styles.progress}>
