@@ -3,6 +3,7 @@ import { clampValue } from '../geometry/clampValue';
 import { fitShape } from './fitShape';
 import { MAX_STROKE_WIDTH, MIN_STROKE_WIDTH } from './getStrokeStyle';
 import { simplifyStrokePoints } from './simplifyStrokePoints';
+import { smoothSamples } from './smoothSamples';
 import { snapToWords } from './snapToWords';
 
 /** A stroke as the finger drew it, with every touch sample in `points`. */
@@ -14,7 +15,7 @@ interface StrokeOptions {
 }
 
 function refineStroke(stroke: DrawnStroke, content: WorksheetContent, options: StrokeOptions): DrawnStroke {
-  const points = simplifyStrokePoints(stroke.points);
+  const points = simplifyStrokePoints(smoothSamples(stroke.points));
   const highlight = stroke.tool === 'highlighter' ? snapToWords(points, content.textBlocks) : null;
   if (highlight) {
     const width = Math.round(highlight.thickness / options.pixelsPerPoint);
@@ -27,7 +28,7 @@ function refineStroke(stroke: DrawnStroke, content: WorksheetContent, options: S
   return { ...stroke, points: options.isShapesEnabled ? simplifyStrokePoints(fitShape(points)) : points };
 }
 
-/** Adds `stroke` above the others in its stored form: simplified, and snapped to words or to a shape. */
+/** Adds `stroke` above the others in its stored form: smoothed, simplified, and snapped to words or to a shape. */
 export function appendStroke(
   content: WorksheetContent,
   stroke: DrawnStroke,

@@ -1,7 +1,7 @@
 import type { ImagePoint } from '../geometry/types';
 
 /** The farthest that the curve passes from a point, so that a deliberate corner stays a corner. */
-export const MAX_CURVE_DEVIATION_PIXELS = 4;
+export const MAX_CURVE_DEVIATION_PIXELS = 1;
 
 function formatPoint(x: number, y: number): string {
   'worklet';
@@ -19,10 +19,8 @@ export function buildLineCommand(point: ImagePoint): string {
 }
 
 /** Returns a line towards `corner` and a quadratic curve around it that is tangent to both segments. */
-export function buildCornerCommands(previous: ImagePoint, corner: ImagePoint, next: ImagePoint): string {
-  'worklet';
-  const x = corner[0];
-  const y = corner[1];
+function buildCornerCommands(previous: ImagePoint, corner: ImagePoint, next: ImagePoint): string {
+  const [x, y] = corner;
   const entryLength = Math.hypot(previous[0] - x, previous[1] - y);
   const exitLength = Math.hypot(next[0] - x, next[1] - y);
   if (entryLength === 0 || exitLength === 0) {

@@ -8,6 +8,9 @@ const MAX_ZOOM_FACTOR = 8;
 /** A narrow strip fitted to the width would show only a few lines, so its fitted height is limited. */
 const MAX_FITTED_HEIGHT_TO_WIDTH_RATIO = 1.6;
 
+/** A page that is shorter than the viewport has this share of the free height above it; bars float below. */
+const TOP_SPACE_FRACTION = 0.3;
+
 export interface ViewportLayout {
   /** In image pixels. */
   page: Size;
@@ -36,18 +39,16 @@ export function getZoomRange(layout: ViewportLayout): Range {
   return [Math.min(fittedZoom, wholePageZoom), fittedZoom * MAX_ZOOM_FACTOR];
 }
 
-/** A page that fits is centred. Otherwise each of its edges can be moved just clear of the insets. */
+/** Each edge of the page can be moved just clear of the insets, and no farther. */
 export function getPanRanges(layout: ViewportLayout, zoom: number): { x: Range; y: Range } {
   'worklet';
   const { page, size, margin, topInset, bottomInset } = layout;
   const freeWidth = size.width - page.width * zoom;
   const freeHeight = size.height - page.height * zoom;
+  const restingY = freeHeight * TOP_SPACE_FRACTION;
   return {
     x: [Math.min(freeWidth - margin, freeWidth / 2), Math.max(margin, freeWidth / 2)],
-    y: [
-      Math.min(freeHeight - bottomInset - margin, freeHeight / 2),
-      Math.max(topInset + margin, freeHeight / 2),
-    ],
+    y: [Math.min(freeHeight - bottomInset - margin, restingY), Math.max(topInset + margin, restingY)],
   };
 }
 

@@ -38,9 +38,11 @@ export function EditorLayout({ item }: { item: LibraryItem }): ReactElement {
   const [topBarHeight, setTopBarHeight] = useState(0);
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
   // The window does not resize for the keyboard, which covers the toolbar first and then the viewport.
+  // The bars stay where they are behind a dialog that opens the keyboard.
+  const coveredHeight = modalName ? 0 : keyboardHeight;
   const bottomBarOffset = isWideWindow
-    ? Math.max(keyboardHeight, insets.bottom)
-    : Math.max(keyboardHeight - toolbarHeight, 0);
+    ? Math.max(coveredHeight, insets.bottom)
+    : Math.max(coveredHeight - toolbarHeight, 0);
 
   function handleViewportLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;

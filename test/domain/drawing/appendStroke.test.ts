@@ -108,5 +108,10 @@ test.each<[string, ImagePoint[]]>([
 });
 
 test('does not snap a pen', () => {
-  expect(drawStroke('pen', POINTS_ALONG_TWO_WORDS).points).toEqual(POINTS_ALONG_TWO_WORDS);
+  const points: ImagePoint[] = [
+    [235, 110],
+    [420, 112],
+  ];
+
+  expect(drawStroke('pen', points).points).toEqual(points);
 });

@@ -3,12 +3,12 @@ import { Gesture, type GestureTouchEvent, PointerType } from 'react-native-gestu
 import { useSharedValue } from 'react-native-reanimated';
 
 import { clampValue } from '../../../domain/geometry/clampValue';
+import type { ImagePoint } from '../../../domain/geometry/types';
 import { convertToImagePoint } from '../../../domain/viewport/viewportTransform';
 import { readTransform } from '../viewport/transformValues';
 import type { PageDrag } from '../viewport/useOneFingerPan';
 import { useViewport } from '../viewport/viewportContext';
 import { ZoomSurface } from '../viewport/ZoomSurface';
-import type { ImagePoint } from '../../../domain/geometry/types';
 
 /** A finger that has moved for this many samples, 250 to 500 ms, was drawing and not starting a pinch. */
 const DELIBERATE_STROKE_SAMPLE_COUNT = 30;

@@ -5,12 +5,9 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { getBrushPathProps } from '../../../components/page/StrokePaths';
 import { appendStroke } from '../../../domain/drawing/appendStroke';
-import {
-  buildCornerCommands,
-  buildLineCommand,
-  buildMoveCommand,
-} from '../../../domain/drawing/buildStrokePath';
+import { buildLineCommand, buildMoveCommand } from '../../../domain/drawing/buildStrokePath';
 import type { Brush } from '../../../domain/drawing/getStrokeStyle';
+import { interpolateSegment } from '../../../domain/drawing/smoothSamples';
 import type { ImagePoint } from '../../../domain/geometry/types';
 import { getVisibleRect } from '../../../domain/viewport/renderRegion';
 import { useCurrentWorksheet } from '../../../hooks/useCurrentPage';
@@ -33,7 +30,7 @@ export function InkSurface({ brush }: { brush: Brush }): ReactElement {
   const minSampleDistance = MIN_SAMPLE_DISTANCE / settledTransform.zoom;
 
   const activePoints = useSharedValue<ImagePoint[]>([]);
-  /** The commands up to the last corner, so that a move appends to the path instead of rebuilding it. */
+  /** The commands up to the last sample but one, so that a move appends to the path instead of rebuilding it. */
   const activeCommands = useSharedValue('');
   /** Finished strokes stay visible here until React has drawn them. */
   const pendingPaths = useSharedValue<string[]>([]);
@@ -71,12 +68,12 @@ export function InkSurface({ brush }: { brush: Brush }): ReactElement {
     if (Math.hypot(point[0] - lastPoint[0], point[1] - lastPoint[1]) < minSampleDistance) {
       return;
     }
-    if (points.length > 1) {
-      activeCommands.set(
-        activeCommands.get() + buildCornerCommands(points[points.length - 2], lastPoint, point),
-      );
+    const samples = [...points, point];
+    if (samples.length > 2) {
+      const curvePoints = interpolateSegment(samples, samples.length - 3);
+      activeCommands.set(activeCommands.get() + curvePoints.map(buildLineCommand).join(''));
     }
-    activePoints.set([...points, point]);
+    activePoints.set(samples);
   }
 
   function handleEnd(): void {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { interpolate } from 'react-native-reanimated';
 
 import { AppText } from '../../../components/AppText';
 import { LabeledSlider } from '../../../components/LabeledSlider';
@@ -8,7 +9,10 @@ import { MAX_TOOLBAR_FONT_SCALE, RADIUS } from '../../../theme/metrics';
 import { FIXED_WHITE, LIGHT_PALETTE } from '../../../theme/palette';
 import { useToolSettings } from './useToolSettings';
 
-const SAMPLE_FRAME_SIZE = MAX_STROKE_WIDTH + 4;
+const SAMPLE_FRAME_SIZE = 34;
+
+/** The thinnest tip is enlarged so that its colour shows. */
+const TIP_SIZE_RANGE = [4, 30];
 
 /** The thickness slider with its value and a sample of the tip on white paper. */
 export function ThicknessControl({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
@@ -16,10 +20,11 @@ export function ThicknessControl({ style }: { style: StyleProp<ViewStyle> }): Re
   const ink = getStrokeStyle({ tool: tool === 'highlighter' ? tool : 'pen', color, width }, 1);
   const tipStyle =
     tool === 'eraser' ? styles.eraserTip : { backgroundColor: ink.color, opacity: ink.opacity };
+  const tipSize = interpolate(width, [MIN_STROKE_WIDTH, MAX_STROKE_WIDTH], TIP_SIZE_RANGE);
   return (
     <View style={[styles.row, style]}>
       <View style={styles.sampleFrame}>
-        <View style={[styles.tip, tipStyle, { width, height: width }]} />
+        <View style={[styles.tip, tipStyle, { width: tipSize, height: tipSize }]} />
       </View>
       <LabeledSlider
         label="Thickness"
@@ -55,7 +60,7 @@ const styles = StyleSheet.create({
     borderColor: LIGHT_PALETTE.rowSeparator,
     backgroundColor: FIXED_WHITE,
   },
-  tip: { minWidth: 2, minHeight: 2, borderRadius: RADIUS.pill },
+  tip: { borderRadius: RADIUS.pill },
   eraserTip: { borderWidth: 1, borderColor: LIGHT_PALETTE.secondaryLabel },
   slider: { flex: 1 },
   value: { minWidth: 28, fontVariant: ['tabular-nums'] },

@@ -22,7 +22,7 @@ export function AddPageMenu({ itemId }: { itemId: string }): ReactElement {
     <PullDownMenu
       label="Add page"
       actions={[
-        { title: 'Take photo', icon: Camera, systemImageName: 'camera', onSelect: takePhoto },
+        { title: 'Use camera', icon: Camera, systemImageName: 'camera', onSelect: takePhoto },
         {
           title: 'Choose photos',
           icon: Images,
