@@ -16,6 +16,7 @@ async function searchLibrary(page: Page, query: string) {
 async function openFolderActions(page: Page) {
   await openApp(page, { library: 'sample', keyboard: 'simulated' });
   await longPressAt(page, await getElementPoint(getButton(page, /^Science, /)));
+  await getButton(page, 'Delete folder').waitFor();
 }
 
 async function openItemActions(page: Page) {

@@ -18,6 +18,9 @@ export function getItemStatus(item: LibraryItem): ItemStatus | null {
   if (!isReadableItem(item)) {
     return { kind: 'unreadable', label: "Can't open", description: "Can't be opened" };
   }
+  if (pages.some((page) => page.isUnreadable)) {
+    return { kind: 'unreadable', label: 'Page error', description: "A page can't be opened" };
+  }
   if (pages.some(({ ocrStatus }) => ocrStatus === 'pending' || ocrStatus === 'running')) {
     return { kind: 'recognizing', label: 'Reading…', description: 'Reading the text…' };
   }

@@ -27,7 +27,7 @@ function NoWorksheetsCard(): ReactElement {
     <ListGroup>
       <ListRow
         title="No worksheets yet"
-        subtitle="Tap New worksheet to take a photo of a page."
+        subtitle="Tap New worksheet to add one."
         leading={<AppMark size={48} />}
       />
     </ListGroup>

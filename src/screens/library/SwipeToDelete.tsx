@@ -98,14 +98,13 @@ export function SwipeToDelete({
       containerStyle={style}
       childrenContainerStyle={styles.content}
     >
-      <View style={[styles.content, isRevealed && styles.inert]}>{children}</View>
+      {children}
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  inert: { pointerEvents: 'none' },
   action: { width: 84 },
   button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
 });

@@ -46,7 +46,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): R
       <ListGroup heading="Export">
         <SwitchRow
           title="Include drawings"
-          subtitle="You can still change this for each PDF"
+          subtitle="The default for every PDF"
           icon={PenLine}
           value={settings.includeDrawingsDefault}
           onValueChange={(includeDrawingsDefault) => updateSettings({ includeDrawingsDefault })}

@@ -27,3 +27,7 @@ test.each([
     expect(getItemStatus(buildLibraryItem(COMPLETE_PAGE, { ocrStatus }))?.kind).toBe(expectedKind);
   },
 );
+
+test('reports one unreadable page among readable ones', () => {
+  expect(getItemStatus(buildLibraryItem(COMPLETE_PAGE, { isUnreadable: true }))?.label).toBe('Page error');
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
@@ -14,6 +14,9 @@ import { SwipeToDelete } from '../SwipeToDelete';
 import { useToday } from '../useToday';
 import { CollectionIcon } from './CollectionIcon';
 
+/** At the default text size. Larger text gets more lines, so that as much of the name stays visible. */
+const TITLE_LINE_COUNT = 2;
+
 interface CollectionRowProps {
   collection: Collection;
   isSelected: boolean;
@@ -23,6 +26,7 @@ interface CollectionRowProps {
 
 export function CollectionRow({ collection, ...forwardedProps }: CollectionRowProps): ReactElement {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const openModal = useOpenModal();
   const itemCount = collection.items.length;
@@ -32,7 +36,7 @@ export function CollectionRow({ collection, ...forwardedProps }: CollectionRowPr
     ...forwardedProps,
     'aria-label': `${collection.name}, ${formatCount(itemCount, 'worksheet')}, ${subtitle}`,
     title: collection.name,
-    maxTitleLineCount: 2,
+    maxTitleLineCount: Math.ceil(TITLE_LINE_COUNT * fontScale),
     subtitle,
     leading: <CollectionIcon collection={collection} />,
     trailing: (
