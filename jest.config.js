@@ -33,6 +33,10 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{acceptance,components,screens,services}/**/*.test.{ts,tsx}'],
     setupFiles: ['<rootDir>/test/support/setupNativeMocks.ts'],
+    setupFilesAfterEnv: [
+      ...sharedOptions.setupFilesAfterEnv,
+      '<rootDir>/test/support/setupTestingLibrary.ts',
+    ],
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       '^react-native-gesture-handler/ReanimatedSwipeable$':

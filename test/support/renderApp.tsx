@@ -1,4 +1,4 @@
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { App } from '../../src/App';
@@ -16,7 +16,7 @@ export const PHONE_WINDOW = { width: 390, height: 844 };
  * Passing the `services` of an earlier call relaunches the app on the same storage.
  */
 export async function renderApp(overrides: Partial<TestServices> = {}, windowSize = TABLET_WINDOW) {
-  cleanup();
+  await cleanupAsync();
   Dimensions.set({ window: { ...windowSize, scale: 2, fontScale: 1 } });
   const services = { ...createTestServices(overrides), notifier: createDeviceNotifier() };
   const stores = createStores(services);
