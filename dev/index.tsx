@@ -6,9 +6,13 @@ import { App } from '../src/App';
 import { createStores } from '../src/stores/createStores';
 import { createPreviewServices } from './createPreviewServices';
 import { seedLibrary } from './sampleLibrary/seedLibrary';
+import { emulateNativePresses } from './standIns/emulateNativePresses';
+import { preventBrowserFling } from './standIns/preventBrowserFling';
 import { enableStorageFault } from './standIns/storageFault';
 
 async function main(): Promise<void> {
+  emulateNativePresses();
+  preventBrowserFling();
   const parameters = new URLSearchParams(window.location.search);
   const { services, deviceViews } = await createPreviewServices(parameters);
   await seedLibrary(parameters.get('library'), services);

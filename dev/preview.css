@@ -51,3 +51,8 @@ div:has(> input[role='switch']) {
     content: 'Keyboard';
   }
 }
+
+/* Chromium scrolls an `overflow: hidden` view to show a focused input. */
+[data-testid='page-viewport'] {
+  overflow: clip !important;
+}
