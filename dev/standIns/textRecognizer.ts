@@ -15,8 +15,8 @@ async function startTesseractWorker(): Promise<Worker> {
     langPath: TESSERACT_URL,
     cacheMethod: 'none',
   });
-  // The default mode reports the whole page as one paragraph.
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
+  // The default mode reports the whole page as one paragraph, and progress notes go to console.error.
+  await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO, debug_file: '/dev/null' });
   return worker;
 }
 

@@ -19,7 +19,7 @@ import { createSpeechPlayer } from './speech/createSpeechPlayer';
 
 export interface SpeechState {
   isSpeaking: boolean;
-  /** What is playing or played last. Null after `speakText` and after a change of page. */
+  /** What is playing or played last. Null after `speakText` and after a change of page or mode. */
   selection: SpeechSelection | null;
   /** The word blocks being spoken: two for a word split at a line end. */
   spokenWordIds: string[];
@@ -122,7 +122,10 @@ export function createSpeechStore(dependencies: SpeechDependencies): SpeechStore
       }
     },
 
-    speakText: (text) => speakTokens(tokenizeText(text), text, null),
+    speakText(text) {
+      const tokens = tokenizeText(text);
+      speakTokens(tokens, tokens.map((token) => token.text).join(' '), null);
+    },
 
     stopSpeech() {
       player.stopPlayback();

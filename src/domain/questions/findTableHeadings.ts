@@ -1,5 +1,5 @@
 import type { AnswerField } from '../content/types';
-import { getBoundingRect, getHorizontalOverlap, getRectCenter, getVerticalOverlap } from '../geometry/rects';
+import { getHorizontalOverlap, getRectCenter, getVerticalOverlap } from '../geometry/rects';
 import type { ImageRect } from '../geometry/types';
 import type { ParagraphLine } from '../recognition/paragraphs';
 import { groupIntoRows, isSameRow, sortLeftToRight, sortTopToBottom } from '../recognition/rows';

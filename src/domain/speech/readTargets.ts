@@ -1,3 +1,4 @@
+import type { TextBlock } from '../content/types';
 import { clampValue } from '../geometry/clampValue';
 import {
   expandRect,
@@ -10,7 +11,7 @@ import type { ImagePoint, ImageRect } from '../geometry/types';
 import { formatTokens } from '../questions/formatTokens';
 import { getParagraphs, getParagraphWords, type Paragraph } from '../recognition/paragraphs';
 import { buildParagraphTokens, type RecognizedContent } from './buildParagraphTokens';
-import type { SpeechSelection } from './types';
+import { BLANK_TEXT, type SpeechSelection, type TextToken } from './types';
 
 /** In points. */
 const OUTLINE_PADDING = { min: 1, max: 5 };
@@ -24,10 +25,17 @@ export interface ReadTarget {
   paragraph: Paragraph;
   /** The paragraph on one line, for a screen reader. */
   label: string;
+  /** The words that can be spoken alone, which excludes the recogniser's reports of blanks. */
+  words: TextBlock[];
   /** Surrounds the text and its blanks. */
   outline: ImageRect;
   /** The square of the round margin button, or null when the margin is too narrow for one. */
   button: ImageRect | null;
+}
+
+function findSpokenWords(paragraph: Paragraph, tokens: TextToken[]): TextBlock[] {
+  const wordIds = new Set(tokens.filter(({ text }) => text !== BLANK_TEXT).flatMap((token) => token.wordIds));
+  return getParagraphWords(paragraph).filter(({ id }) => wordIds.has(id));
 }
 
 /** Returns the smallest `measure` of a rectangle and the next one, among those that are stacked. */
@@ -93,6 +101,7 @@ export function buildReadTargets(content: RecognizedContent, pixelsPerPoint: num
   return paragraphs.map((paragraph, index) => ({
     paragraph,
     label: formatTokens(paragraphTokens[index]),
+    words: findSpokenWords(paragraph, paragraphTokens[index]),
     outline: outlines[index],
     button: layoutButton(paragraph.lines[0].words[0], outlines[index], outlines, diameter, pixelsPerPoint),
   }));
@@ -115,8 +124,8 @@ export function findWordAt(targets: ReadTarget[], point: ImagePoint): SpeechSele
   if (targets.some(({ button }) => button && getDistanceToRect(point, button) === 0)) {
     return null;
   }
-  const words = targets.flatMap(({ paragraph }) =>
-    getParagraphWords(paragraph).map((word) => ({ ...word, paragraphId: paragraph.id })),
+  const words = targets.flatMap(({ paragraph, words: paragraphWords }) =>
+    paragraphWords.map((word) => ({ ...word, paragraphId: paragraph.id })),
   );
   const word = findNearestRect(words, point, Infinity);
   return word && getDistanceToRect(point, word) <= WORD_TAP_TOLERANCE * word.h

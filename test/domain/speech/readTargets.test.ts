@@ -1,12 +1,12 @@
 import { getHorizontalOverlap, getRectCenter, getVerticalOverlap } from '../../../src/domain/geometry/rects';
 import { buildReadTargets, findParagraphAt, findWordAt } from '../../../src/domain/speech/readTargets';
 import { readSampleContent } from '../../support/createTestItem';
-import { buildPrintedPage } from '../../support/printedPage';
+import { BLANK_REPORTS, buildPrintedPage } from '../../support/printedPage';
 
 const TOUCH_RADIUS = 30;
 
-test('the outline of a sentence includes the blank at its end', () => {
-  const content = buildPrintedPage(['Water turns into __________']);
+test.each(BLANK_REPORTS)('a point on a blank that is reported as %s selects its paragraph', (blankReport) => {
+  const content = buildPrintedPage(['Water turns into __________'], blankReport);
   const targets = buildReadTargets(content, 1);
   const blankCenter = getRectCenter(content.answerFields[0]);
 
