@@ -2,7 +2,6 @@ import { createDeviceFilePicker } from '../src/services/device/filePicker';
 import { createDeviceHapticFeedback } from '../src/services/device/hapticFeedback';
 import { createDeviceIdGenerator } from '../src/services/device/idGenerator';
 import { createImageProcessorHost } from '../src/services/device/imageProcessing/createImageProcessorHost';
-import { createProcessorBridge } from '../src/services/device/imageProcessing/createProcessorBridge';
 import { createDeviceImageProcessor } from '../src/services/device/imageProcessor';
 import { createDeviceLocaleProvider } from '../src/services/device/localeProvider';
 import { createDeviceNotifier } from '../src/services/device/notifier';
@@ -18,6 +17,7 @@ import { createPreviewNativeAppearance } from './standIns/nativeAppearance';
 import { createPreviewPdfGenerator } from './standIns/pdfGenerator';
 import { createPreviewPhotoPicker } from './standIns/photoPicker';
 import { PreviewPullDownMenu } from './standIns/PreviewPullDownMenu';
+import { createPreviewProcessorBridge } from './standIns/processorBridge';
 import { createPreviewShareReceiver } from './standIns/shareReceiver';
 import { createPreviewSpeechSynthesizer } from './standIns/speechSynthesizer';
 import { createPreviewTextRecognizer } from './standIns/textRecognizer';
@@ -26,7 +26,7 @@ import { createPreviewTextRecognizer } from './standIns/textRecognizer';
 export async function createPreviewServices(parameters: URLSearchParams): Promise<Capabilities> {
   const fileStorage = await createPreviewFileStorage();
   const idGenerator = createDeviceIdGenerator();
-  const bridge = createProcessorBridge();
+  const bridge = createPreviewProcessorBridge();
   return {
     services: {
       camera: createPreviewCamera(parameters),

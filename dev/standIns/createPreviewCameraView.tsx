@@ -12,10 +12,20 @@ function MissingCameraPreview({ onUnavailable }: CameraPreviewProps): null {
   return null;
 }
 
-/** Shows and returns the photo of a sample, which `sample=times-tables` changes. `camera=missing` has no camera. */
+function FailingCameraPreview(): never {
+  throw new Error('camera=render-error fails to render');
+}
+
+/**
+ * Shows and returns the photo of a sample, which `sample=times-tables` changes. `camera=missing` has no
+ * camera, and `camera=render-error` leads to the unexpected error screen.
+ */
 export function createPreviewCameraView(parameters: URLSearchParams): ComponentType<CameraPreviewProps> {
   if (parameters.get('camera') === 'missing') {
     return MissingCameraPreview;
+  }
+  if (parameters.get('camera') === 'render-error') {
+    return FailingCameraPreview;
   }
   const { uri } = Asset.fromModule(
     parameters.get('sample') === 'times-tables' ? timesTablesPhoto : waterCyclePhoto,

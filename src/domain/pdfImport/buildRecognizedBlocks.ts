@@ -15,7 +15,7 @@ const MAX_WORD_GAP = 1.5;
 /** In line heights. A wider gap separates paragraphs. */
 const MAX_LINE_GAP = 0.7;
 /** A larger change of line height separates a heading from its text. */
-const MAX_LINE_HEIGHT_RATIO = 1.25;
+const MAX_LINE_HEIGHT_RATIO = 1.15;
 
 function groupConsecutive<Item>(
   items: Item[],

@@ -5,6 +5,7 @@ import { limitSize } from '../../domain/capture/imageSizes';
 import type { ImageFile } from '../../domain/capture/types';
 import type { Size } from '../../domain/geometry/types';
 import { type ImageManipulator, type ImageTransform, THUMBNAIL_TRANSFORM } from '../imageManipulator';
+import { translateStorageError } from './translateStorageError';
 
 type ManipulatorContext = ReturnType<typeof ExpoImageManipulator.manipulate>;
 
@@ -53,7 +54,7 @@ async function transformImage(sourceUri: string, transform: ImageTransform): Pro
       readRenderedImage(buildContext(source, transform), (result) =>
         result.saveAsync({ format, compress: transform.quality }),
       ),
-  );
+  ).catch((error) => Promise.reject(translateStorageError(error)));
   return { uri, width, height };
 }
 

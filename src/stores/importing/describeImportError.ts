@@ -27,7 +27,7 @@ export const IMPORT_FAILURES: Record<ImportErrorCode, ImportFailure> = {
   },
   tooManyPages: {
     title: 'Too many pages',
-    message: `You can add up to ${MAX_IMPORT_PAGE_COUNT} pages at once. Choose fewer.`,
+    message: `Choose up to ${MAX_IMPORT_PAGE_COUNT} pages at a time.`,
   },
   notPdf: {
     title: "This file isn't a PDF",
@@ -39,7 +39,7 @@ export const IMPORT_FAILURES: Record<ImportErrorCode, ImportFailure> = {
   },
   passwordProtectedPdf: {
     title: 'This PDF has a password',
-    message: 'Ask for a copy without a password, then import that.',
+    message: 'Ask for a copy without a password.',
   },
   pdfTooLarge: {
     title: 'This PDF is too large',
@@ -60,6 +60,6 @@ export function describeImportError(error: unknown): ImportFailure {
   if (error instanceof ImportError) {
     return IMPORT_FAILURES[error.code];
   }
-  const { title, detail = '' } = describeSaveError(error);
+  const { title, detail } = describeSaveError(error);
   return { title, message: detail };
 }

@@ -15,7 +15,8 @@ export async function takeIncomingFiles({
   const photoUris = await photoPicker.takePendingPhotos();
   for (const file of await shareReceiver.takeSharedFiles()) {
     const fileFormat = await readFileFormat(fileStorage, file.uri);
-    if (fileFormat === 'pdf') {
+    // The name decides only for unknown content, so that an empty download gets the message for a PDF.
+    if (fileFormat === 'pdf' || (fileFormat === 'other' && /\.pdf$/i.test(file.fileName))) {
       pdfImports.push({ file });
     } else {
       photoUris.push(file.uri);

@@ -37,7 +37,7 @@ const CAMERA_MESSAGES = {
     icon: CameraOff,
     tone: 'neutral',
     title: 'No camera available',
-    message: 'You can still add a worksheet from a photo or a PDF.',
+    message: 'You can still add a photo or a PDF.',
   },
 } as const;
 

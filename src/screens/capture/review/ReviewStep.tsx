@@ -30,8 +30,9 @@ export function ReviewStep({ onUse, onClose }: ReviewStepProps): ReactElement {
   const { pages, selectedIndex, progress, failure, selectPage, adjustPage, removePage } = useStore(
     useStores().captureStore,
   );
-  const [isCropping, setIsCropping] = useState(true);
   const page = pages[selectedIndex];
+  // With no outline to check, the review opens on the finished page.
+  const [isCropping, setIsCropping] = useState(pages.some(({ detectedCorners }) => detectedCorners !== null));
   const hasSeveralPages = pages.length > 1;
 
   function handleCornersChange(corners: CropCorners): void {
