@@ -11,13 +11,14 @@ const MAX_GRAPH_SQUARE_SIZE = 4.5;
 const BORDER_ALLOWANCE = 0.08;
 
 const MIN_GRAPH_SQUARE_COUNT = 30;
-/** A table of small cells has more headings than this. */
-const MAX_GRAPH_FILLED_FRACTION = 0.12;
+/** A multiplication grid or a hundred square has print in at least this much of its top row. */
+const MIN_HEADING_FRACTION = 0.3;
 
 function isGraphPaper({ cells }: Table, textHeight: number): boolean {
   const squares = cells.filter(({ w, h }) => Math.max(w, h) <= MAX_GRAPH_SQUARE_SIZE * textHeight);
-  const filledCount = cells.filter((cell) => !cell.isEmpty).length;
-  return squares.length >= MIN_GRAPH_SQUARE_COUNT && filledCount <= MAX_GRAPH_FILLED_FRACTION * cells.length;
+  const topRow = cells.filter((cell) => getVerticalOverlap(cell, cells[0]) > cell.h / 2);
+  const hasHeadings = topRow.filter((cell) => !cell.isEmpty).length >= MIN_HEADING_FRACTION * topRow.length;
+  return squares.length >= MIN_GRAPH_SQUARE_COUNT && !hasHeadings;
 }
 
 /** Returns whether `cell` is the unused corner where a table's row headings and column headings meet. */

@@ -3,6 +3,7 @@ import type { ImageRect } from '../../../domain/geometry/types';
 import { measureRowCoverage } from '../ink/inkMask';
 import type { PageLayout } from '../layout/analyzePage';
 import { findTextBeside } from '../layout/findNearbyText';
+import { getAspectRatio } from '../layout/rectRelations';
 import type { Enclosure } from './findEnclosures';
 import { isShaded } from './isShaded';
 
@@ -15,14 +16,19 @@ const MIN_SQUARE_SIZE = 0.65;
 const MIN_BUBBLE_SIZE = 0.9;
 /** Narrower than a word space and wider than the gap between letters. */
 const MIN_SIDE_CLEARANCE = 0.22;
+const MAX_LETTER_COUNTER_WIDTH = 0.72;
 const MAX_LABEL_DISTANCE = 3;
 const MAX_BORDER_WIDTH = 0.4;
 const BORDER_WIDTH = 0.15;
 
 /** Above that of the counter of a capital D. */
 const MIN_SQUARE_RECTANGULARITY = 0.9;
+/** Deskewing leaves steps of one pixel in the sides of a square. */
+const MIN_RAGGED_SQUARE_RECTANGULARITY = 0.85;
 const MIN_SHARP_SQUARE_RECTANGULARITY = 0.96;
 const MIN_BUBBLE_RECTANGULARITY = 0.7;
+/** The stem of a b, d, g or p makes its outline longer. */
+const MAX_OUTLINE_ASPECT_RATIO = 1.25;
 const MAX_SQUARE_ASPECT_RATIO = 1.2;
 /** The counter of a letter O or a zero is taller than it is wide. */
 const MAX_BUBBLE_ASPECT_RATIO = 1.09;
@@ -30,8 +36,11 @@ const MAX_BUBBLE_ASPECT_RATIO = 1.09;
 const MAX_LETTER_HEIGHT_RATIO = 1.3;
 const MAX_WORD_SPACE_RATIO = 0.8;
 
-function isSquare(enclosure: Enclosure): boolean {
-  return enclosure.rectangularity >= MIN_SQUARE_RECTANGULARITY;
+function isSquare({ w, rectangularity }: Enclosure, textHeight: number): boolean {
+  const isWiderThanLetters = w > MAX_LETTER_COUNTER_WIDTH * textHeight;
+  return (
+    rectangularity >= (isWiderThanLetters ? MIN_RAGGED_SQUARE_RECTANGULARITY : MIN_SQUARE_RECTANGULARITY)
+  );
 }
 
 function hasCheckboxShape(enclosure: Enclosure, textHeight: number): boolean {
@@ -41,7 +50,8 @@ function hasCheckboxShape(enclosure: Enclosure, textHeight: number): boolean {
   const aspectRatio = (Math.max(w, h) - 1) / Math.min(w, h);
   const hasThinOutline = size - Math.max(w, h) <= 2 * MAX_BORDER_WIDTH * textHeight;
   if (size > MAX_CHECKBOX_SIZE * textHeight || !hasThinOutline) return false;
-  if (isSquare(enclosure)) {
+  if (getAspectRatio(outline) > MAX_OUTLINE_ASPECT_RATIO) return false;
+  if (isSquare(enclosure, textHeight)) {
     return aspectRatio <= MAX_SQUARE_ASPECT_RATIO && size >= MIN_SQUARE_SIZE * textHeight;
   }
   return (
@@ -86,8 +96,12 @@ export function findCheckboxes(enclosures: Enclosure[], page: PageLayout): Image
   const candidates = enclosures
     .filter((enclosure) => enclosure.isEmpty && hasCheckboxShape(enclosure, page.textHeight))
     .filter((enclosure) => !isPartOfWord(enclosure, page) && !isShaded(enclosure, page));
-  const squares = candidates.filter((candidate) => isSquare(candidate) && !isForWriting(candidate, page));
-  const circles = candidates.filter((candidate) => !isSquare(candidate) && !isLetterO(candidate, page));
+  const squares = candidates.filter(
+    (candidate) => isSquare(candidate, page.textHeight) && !isForWriting(candidate, page),
+  );
+  const circles = candidates.filter(
+    (candidate) => !isSquare(candidate, page.textHeight) && !isLetterO(candidate, page),
+  );
   const bubbles = circles.filter((circle) =>
     [...circles, ...squares].some((other) => areAlternatives(circle, other)),
   );

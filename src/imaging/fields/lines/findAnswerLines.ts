@@ -11,6 +11,8 @@ import { splitLabeledRule } from './splitLabeledRule';
 // Lengths are in text heights.
 /** About one line of the body text. */
 const FIELD_HEIGHT = 1.9;
+/** The lower stroke of a double line has less room. */
+const MIN_FIELD_HEIGHT = 0.8;
 const MAX_BORDER_DISTANCE = 0.3;
 
 function isBorderOf(rule: Rule, enclosure: ImageRect, textHeight: number): boolean {
@@ -23,8 +25,9 @@ function isBorderOf(rule: Rule, enclosure: ImageRect, textHeight: number): boole
 
 function buildFieldRect(line: Rule, lines: Rule[], textHeight: number): ImageRect {
   const { above } = findAdjacentRules(line, lines);
-  const h = Math.min(FIELD_HEIGHT * textHeight, line.y - (above?.y ?? 0));
-  return { x: line.x, y: line.y + line.h - h, w: line.w, h };
+  const bottom = Math.round(line.y + line.h);
+  const top = Math.round(Math.max(bottom - FIELD_HEIGHT * textHeight, above ? above.y + above.h : 0));
+  return { x: line.x, y: top, w: line.w, h: bottom - top };
 }
 
 /** Returns the writing area above each of `allRules` that takes an answer. */
@@ -42,5 +45,7 @@ export function findAnswerLines(allRules: Rule[], enclosures: ImageRect[], page:
     const part = findWritablePart(rule, page);
     return part !== undefined && isAnswerLine(part, freeRules, page) ? [part] : [];
   });
-  return lines.map((line) => buildFieldRect(line, lines, textHeight));
+  return lines
+    .map((line) => buildFieldRect(line, lines, textHeight))
+    .filter((rect) => rect.h >= MIN_FIELD_HEIGHT * textHeight);
 }

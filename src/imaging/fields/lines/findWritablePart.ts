@@ -17,6 +17,7 @@ const MAX_OVERLINE_GAP = 0.3;
 const MAX_OVERLINE_WIDTH = 7;
 
 const MAX_COVERED_FRACTION = 0.25;
+const MIN_OVERLINED_FRACTION = 0.4;
 const MAX_SPECK_PIXEL_COUNT = 1;
 
 /** Returns whether glyphs hang from `rule`: it is an overline, or the blurred tops of a row of letters. */
@@ -26,7 +27,7 @@ function isOverline(rule: Rule, { glyphs, textHeight }: PageLayout): boolean {
   const coveredWidth = glyphs
     .filter((glyph) => glyph.y + glyph.h > strip.y + strip.h && intersectsRect(glyph, strip))
     .reduce((sum, glyph) => sum + getHorizontalOverlap(glyph, strip), 0);
-  return coveredWidth > rule.w / 2;
+  return coveredWidth > MIN_OVERLINED_FRACTION * rule.w;
 }
 
 /** Returns `rule` without its covered ends, or undefined when print leaves no room for an answer on it. */

@@ -9,7 +9,7 @@ import { findAdjacentRules } from './ruleNeighbors';
 /** Longer than an em dash and shorter than three underscores. */
 const MIN_SOLID_WIDTH = 1.8;
 const MAX_ELLIPSIS_WIDTH = 2.2;
-const MIN_ELLIPSIS_BLANK_GAP = 0.35;
+const MIN_WORD_SPACE = 0.3;
 const MIN_STANDALONE_WIDTH = 2.5;
 const MAX_NEIGHBOR_DISTANCE = 2.5;
 /** A blank lies on or below the baseline. Dashes, arrows and ornaments lie higher. */
@@ -19,12 +19,17 @@ const MAX_RULING_PITCH = 5.5;
 const MAX_RULING_END_OFFSET = 3;
 const END_CLEARANCE = 0.4;
 
-/** Returns whether `rule` is a dash, or an ellipsis that ends a word. Three dots on their own are a blank. */
+/** Rasterisation alone makes equal rules differ by up to this much. */
+const MAX_THICKNESS_DIFFERENCE_PIXELS = 1.5;
+
+/** Returns whether `rule` is a dash, or an ellipsis that touches a word. Three dots on their own are a blank. */
 function isPunctuation(rule: Rule, { mask, textHeight }: PageLayout): boolean {
   if (!rule.isDotted) return rule.w < MIN_SOLID_WIDTH * textHeight;
-  const w = MIN_ELLIPSIS_BLANK_GAP * textHeight;
-  const gap = { x: rule.x - w, y: rule.y - textHeight, w, h: textHeight + rule.h };
-  return rule.w < MAX_ELLIPSIS_WIDTH * textHeight && measureRowCoverage(mask, gap) > 0;
+  if (rule.w >= MAX_ELLIPSIS_WIDTH * textHeight) return false;
+  const w = MIN_WORD_SPACE * textHeight;
+  return [rule.x - w, rule.x + rule.w].some(
+    (x) => measureRowCoverage(mask, { x, y: rule.y - textHeight, w, h: textHeight + rule.h }) > 0,
+  );
 }
 
 /** Returns how far `rule` lies above the baseline of the text on each side of it, in text heights. */
@@ -48,6 +53,7 @@ function areRuledLines(upper: Rule | undefined, lower: Rule | undefined, page: P
     pitch >= MIN_RULING_PITCH &&
     pitch <= MAX_RULING_PITCH &&
     endOffset <= MAX_RULING_END_OFFSET &&
+    Math.abs(upper.h - lower.h) <= MAX_THICKNESS_DIFFERENCE_PIXELS &&
     !hasTextBetween
   );
 }
