@@ -108,3 +108,11 @@ test('the Android app installs without a camera', async () => {
 test('the 6 MiB cap on the Android database is lifted', () => {
   assert.match(readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=10240$/m);
 });
+
+test('a right-to-left locale does not mirror the page coordinates', () => {
+  assert.equal(readInfoPlist().ExpoLocalization_supportsRTL, false);
+  assert.match(
+    readProjectFile('android/app/src/main/res/values/strings.xml'),
+    /"ExpoLocalization_supportsRTL"[^>]*>false</,
+  );
+});
