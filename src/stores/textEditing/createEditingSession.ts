@@ -72,6 +72,7 @@ export function createEditingSession(
     const selectionRect = textBox ? getTextBoxRect(textBox, pixelsPerPoint) : group;
     return {
       textBox: textBox ?? null,
+      otherTextBoxes: textBox ? storedContent.textBoxes.filter(({ id }) => id !== textBox.id) : null,
       group: group ?? null,
       selectionRect: selectionRect ?? null,
       position: findAnswerPosition({ group, textBox }, content, pixelsPerPoint),

@@ -54,6 +54,8 @@ export function createSelectionActions(
       }
     },
 
+    addTextBox,
+
     selectTextBox(textBoxId) {
       const textBox = session.getContent().textBoxes.find(({ id }) => id === textBoxId);
       if (textBox) {

@@ -12,6 +12,8 @@ interface TextRange {
 export interface TextSelection {
   /** Null when checkboxes are selected. It is part of the page's content only while it has text. */
   textBox: TextBox | null;
+  /** The page's boxes without `textBox`, or null without one. Typing leaves the array unchanged. */
+  otherTextBoxes: TextBox[] | null;
   group: FieldGroup | null;
   /** The bounds of `textBox`, or else of `group`. The object changes only when its values do. */
   selectionRect: ImageRect | null;
@@ -26,6 +28,7 @@ export interface TextSelection {
 
 export const EMPTY_SELECTION: TextSelection = {
   textBox: null,
+  otherTextBoxes: null,
   group: null,
   selectionRect: null,
   position: null,
@@ -37,6 +40,7 @@ export const EMPTY_SELECTION: TextSelection = {
 export interface SelectionActions {
   /** Selects the text or field within `maxDistance` of `point`, toggles a checkbox, or starts a free box. */
   selectAtPoint(point: ImagePoint, maxDistance: number): void;
+  addTextBox(point: ImagePoint): void;
   /** Selects a box without opening the keyboard. */
   selectTextBox(textBoxId: string): void;
   clearSelection(): void;

@@ -25,7 +25,15 @@ async function selectRainBox(windowSize = TABLET_WINDOW) {
 test('a page without fields or text says how to start', async () => {
   await openTextMode(TABLET_WINDOW, []);
 
-  expect(screen.getByText('Tap anywhere to type')).toBeOnTheScreen();
+  expect(screen.getByText('Tap the page to type')).toBeOnTheScreen();
+});
+
+test('Add text starts a box without a tap on the page', async () => {
+  await openTextMode(TABLET_WINDOW, []);
+
+  await pressControl('button', 'Add text');
+
+  expect(getAnswerInput()).toBeOnTheScreen();
 });
 
 describe('dragging', () => {

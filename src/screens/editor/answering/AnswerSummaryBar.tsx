@@ -11,11 +11,13 @@ import { FloatingBar } from '../../../components/FloatingBar';
 import { computeAnswerProgress } from '../../../domain/answers/computeAnswerProgress';
 import { formatCount } from '../../../domain/formatting/formatCount';
 import type { AnswerProgress } from '../../../domain/library/types';
-import { useCurrentContent, useCurrentItem, useCurrentWorksheet } from '../../../hooks/useCurrentPage';
+import { getVisibleCenter } from '../../../domain/viewport/viewportNavigation';
+import { useCurrentItem, useCurrentWorksheet } from '../../../hooks/useCurrentPage';
 import { useStores } from '../../../hooks/useDependencies';
 import { ICON_SIZE, MAX_TOOLBAR_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
 import { useTextEditing } from '../text/useTextEditing';
+import { useViewport } from '../viewport/viewportContext';
 
 /** Sums all pages of the open item, unsaved edits included. */
 function useItemProgress(): AnswerProgress {
@@ -58,17 +60,34 @@ function MessageBar({ title, detail, isSuccess = false, children }: MessageBarPr
   );
 }
 
-/** Says what to do next while nothing is selected. */
-export function AnswerSummaryBar(): ReactElement | null {
-  const { answeredCount, totalCount } = useItemProgress();
+/** Its button starts a box for users who cannot aim a tap, such as those with a screen reader. */
+function FreeTextBar(): ReactElement {
+  const { settledTransform, layout } = useViewport();
   const { ocrStatus } = useCurrentWorksheet();
-  const hasTextBoxes = useCurrentContent((content) => content.textBoxes.length > 0);
+  const addTextBox = useTextEditing((state) => state.addTextBox);
+  const isDetecting = ocrStatus === 'pending' || ocrStatus === 'running';
+  return (
+    <MessageBar
+      title="Tap the page to type"
+      detail={isDetecting ? 'Looking for blanks…' : 'Drag your text to move it'}
+    >
+      <ActionButton
+        label="Add text"
+        variant="tinted"
+        shape="pill"
+        onPress={() => addTextBox(getVisibleCenter(settledTransform, layout))}
+      />
+    </MessageBar>
+  );
+}
+
+/** Says what to do next while nothing is selected. */
+export function AnswerSummaryBar(): ReactElement {
+  const { answeredCount, totalCount } = useItemProgress();
   const selectFirstEmptyAnswer = useTextEditing((state) => state.selectFirstEmptyAnswer);
 
   if (totalCount === 0) {
-    const isDetecting = ocrStatus === 'pending' || ocrStatus === 'running';
-    const detail = isDetecting ? 'Looking for blanks…' : 'Drag your text to move it';
-    return hasTextBoxes ? null : <MessageBar title="Tap anywhere to type" detail={detail} />;
+    return <FreeTextBar />;
   }
   if (answeredCount === totalCount) {
     return <MessageBar isSuccess title="Every blank is answered" detail="Tap Export to hand it in" />;
@@ -76,10 +95,7 @@ export function AnswerSummaryBar(): ReactElement | null {
   const isStarted = answeredCount > 0;
   const emptyBlanks = formatCount(totalCount - answeredCount, 'blank');
   return (
-    <MessageBar
-      title={`${emptyBlanks} ${isStarted ? 'left' : 'to fill in'}`}
-      detail="Or tap anywhere to type"
-    >
+    <MessageBar title={`${emptyBlanks} ${isStarted ? 'left' : 'to fill in'}`} detail="Tap the page to type">
       <ActionButton
         label={isStarted ? 'Continue' : 'Start'}
         icon={ChevronRight}

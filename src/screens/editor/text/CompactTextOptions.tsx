@@ -53,9 +53,9 @@ function OptionsPanel(): ReactElement {
 }
 
 const PANELS = [
-  { label: 'Style', icon: ALargeSmall, Content: StylePanel },
-  { label: 'Symbols', icon: Radical, Content: SymbolRow },
-  { label: 'Options', icon: Ellipsis, Content: OptionsPanel },
+  { label: 'Style', icon: ALargeSmall, content: <StylePanel /> },
+  { label: 'Symbols', icon: Radical, content: <SymbolRow columnCount={7} /> },
+  { label: 'Options', icon: Ellipsis, content: <OptionsPanel /> },
 ];
 
 /** The options of the selection in a narrow window: one row of buttons, three of which open a panel above it. */
@@ -69,9 +69,7 @@ export function CompactTextOptions(): ReactElement {
   return (
     <View>
       {hasTextBox && openPanel && (
-        <View style={[styles.openPanel, { borderColor: palette.rowSeparator }]}>
-          <openPanel.Content />
-        </View>
+        <View style={[styles.openPanel, { borderColor: palette.rowSeparator }]}>{openPanel.content}</View>
       )}
       {!hasTextBox && <ReadQuestionsSwitch />}
       <ScrollView
@@ -125,7 +123,7 @@ const styles = StyleSheet.create({
   panel: { paddingHorizontal: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
-  buttons: { flexGrow: 1, paddingHorizontal: SPACING.xs, paddingVertical: 2 },
+  buttons: { flexGrow: 1, paddingHorizontal: SPACING.xs, paddingVertical: 3 },
   button: { flexGrow: 1, minWidth: 56, minHeight: MIN_TOUCH_TARGET },
   // Both labels fit this width, so the row does not shift at the first keystroke.
   wideButton: { flexGrow: 1, minWidth: 80, minHeight: MIN_TOUCH_TARGET },

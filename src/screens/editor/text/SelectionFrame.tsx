@@ -45,7 +45,12 @@ export function SelectionFrame({ liveRect }: { liveRect: DerivedValue<ImageRect>
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', left: 0, top: 0 },
-  outline: { flex: 1, borderWidth: BORDER_WIDTH, borderColor: LIGHT_PALETTE.tint },
+  outline: {
+    flex: 1,
+    marginVertical: VERTICAL_OUTSET - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: LIGHT_PALETTE.tint,
+  },
   handle: {
     position: 'absolute',
     width: 2 * HANDLE_RADIUS,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { PressableOpacity } from '../../../components/PressableOpacity';
@@ -23,36 +23,38 @@ const SYMBOLS = [
   ['✓', 'Tick'],
 ];
 
-export function SymbolRow(): ReactElement {
+/** A `columnCount` below the number of symbols wraps them into several rows. */
+export function SymbolRow({ columnCount = SYMBOLS.length }: { columnCount?: number }): ReactElement {
   const insertText = useTextEditing((state) => state.insertText);
+  const keyStyle = { width: `${Math.floor(100 / columnCount)}%` } as const;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}
-    >
+    <View style={styles.row}>
       {SYMBOLS.map(([symbol, name]) => (
         <PressableOpacity
           key={symbol}
           aria-label={name}
           onPress={() => insertText(symbol)}
-          style={styles.key}
+          style={[styles.key, keyStyle]}
         >
           <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE} style={styles.symbol}>
             {symbol}
           </AppText>
         </PressableOpacity>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1 },
-  key: {
+  row: {
     flexGrow: 1,
+    flexShrink: 1,
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+  key: {
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',

@@ -38,7 +38,7 @@ function WideWindowBars(): ReactElement {
       </View>
       {hasTextBox && !isShortWindow && (
         <DockedBar style={styles.row}>
-          <SymbolRow />
+          <SymbolRow columnCount={isCompact ? 7 : undefined} />
           <BarSeparator />
           <ActionButton label="Done" variant="plain" shape="pill" onPress={clearSelection} />
         </DockedBar>

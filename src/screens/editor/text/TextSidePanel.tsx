@@ -15,7 +15,7 @@ import { usePalette } from '../../../theme/paletteContext';
 import { ReadQuestionsSwitch } from '../answering/ReadQuestionsSwitch';
 import { FrameButtons } from './FrameButtons';
 import { SymbolRow } from './SymbolRow';
-import { FontSizeControl, FontSizeValue, TextColorControl, TextStyleSample } from './TextStyleControls';
+import { FontSizeControl, FontSizeSample, FontSizeValue, TextColorControl } from './TextStyleControls';
 import { useIsShortWindow } from './useIsShortWindow';
 import { useHasTypedText, useTextEditing } from './useTextEditing';
 
@@ -72,13 +72,13 @@ export function TextSidePanel(): ReactElement {
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.groups}>
         {hasTextBox && isShortWindow && (
           <ListGroup>
-            <SymbolRow />
+            <SymbolRow columnCount={5} />
           </ListGroup>
         )}
         <ListGroup heading="Font size">
           <View>
             <View style={styles.sampleRow}>
-              <TextStyleSample />
+              <FontSizeSample />
               <FontSizeValue />
             </View>
             <FontSizeControl />
@@ -103,10 +103,8 @@ const styles = StyleSheet.create({
   sampleRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingTop: SPACING.sm,
-    paddingLeft: SPACING.sm,
-    paddingRight: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.md,
   },
   swatches: { padding: 6 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '../../../components/AppText';
@@ -8,9 +8,7 @@ import { LabeledSlider } from '../../../components/LabeledSlider';
 import { type ColorKey, INK_COLORS } from '../../../domain/content/inkColors';
 import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../../domain/text/textBoxMetrics';
 import { useStores } from '../../../hooks/useDependencies';
-import { MAX_TOOLBAR_FONT_SCALE, RADIUS, SPACING } from '../../../theme/metrics';
-import { FIXED_WHITE } from '../../../theme/palette';
-import { FONT_FAMILY } from '../../../theme/typography';
+import { MAX_TOOLBAR_FONT_SCALE } from '../../../theme/metrics';
 import { useTextEditing } from './useTextEditing';
 
 /** Returns the style of the selected box, or else of the next new one. */
@@ -22,15 +20,18 @@ function useTextStyle(): { fontSize: number; color: ColorKey } {
   };
 }
 
-/** Shows the size and colour on white, like the page, so that black ink is visible in the dark appearance. */
-export function TextStyleSample(): ReactElement {
-  const { fontSize, color } = useTextStyle();
+export function FontSizeSample(): ReactElement {
+  const { fontSize } = useTextStyle();
   return (
-    <View aria-hidden style={styles.sample}>
-      <Text allowFontScaling={false} style={[styles.sampleText, { fontSize, color: INK_COLORS[color] }]}>
-        Abc
-      </Text>
-    </View>
+    <AppText
+      aria-hidden
+      numberOfLines={1}
+      ellipsizeMode="clip"
+      allowFontScaling={false}
+      style={[styles.sample, { fontSize }]}
+    >
+      Abc 123
+    </AppText>
   );
 }
 
@@ -67,13 +68,7 @@ export function TextColorControl({ style }: { style?: StyleProp<ViewStyle> }): R
 }
 
 const styles = StyleSheet.create({
-  sample: {
-    flex: 1,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADIUS.badge,
-    backgroundColor: FIXED_WHITE,
-  },
   // A constant height keeps the slider still while the size changes.
-  sampleText: { fontFamily: FONT_FAMILY.regular, lineHeight: MAX_FONT_SIZE, includeFontPadding: false },
+  sample: { flex: 1, lineHeight: MAX_FONT_SIZE },
   value: { fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,4 @@
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { TextBox } from '../../../domain/content/types';
 import { isBlankTextBox } from '../../../domain/text/textBoxEdits';
@@ -7,7 +6,7 @@ import { useCurrentContent } from '../../../hooks/useCurrentPage';
 import { useStores } from '../../../hooks/useDependencies';
 import type { TextEditingState } from '../../../stores/textEditing/textEditingState';
 
-/** Only the text input may select `textBox` itself, which changes with every keystroke. */
+/** `textBox` changes with every keystroke, so a component that draws anything else selects only parts of it. */
 export function useTextEditing<Selection>(selector: (state: TextEditingState) => Selection): Selection {
   return useStore(useStores().textEditingStore, selector);
 }
@@ -18,6 +17,6 @@ export function useHasTypedText(): boolean {
 
 /** Returns the same array while only the selected box changes. */
 export function useUnselectedTextBoxes(): TextBox[] {
-  const selectedId = useTextEditing((state) => state.textBox?.id);
-  return useCurrentContent(useShallow((content) => content.textBoxes.filter(({ id }) => id !== selectedId)));
+  const otherTextBoxes = useTextEditing((state) => state.otherTextBoxes);
+  return useCurrentContent((content) => otherTextBoxes ?? content.textBoxes);
 }
