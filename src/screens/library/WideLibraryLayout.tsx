@@ -20,6 +20,8 @@ const MIN_PANE_WIDTH = 266;
 const MAX_PANE_WIDTH = 300;
 /** The width that fits the title, the search field and the buttons on one line. */
 const SINGLE_LINE_HEADER_MIN_WIDTH = 800;
+/** A phone in landscape is shorter than this and omits the title, which the pane's selected row repeats. */
+const TITLE_MIN_WINDOW_HEIGHT = 500;
 
 interface WideLibraryLayoutProps {
   collections: Collections;
@@ -37,13 +39,15 @@ export function WideLibraryLayout({
   onSelect,
 }: WideLibraryLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const textScale = clampValue(fontScale, 1, MAX_TOOLBAR_FONT_SCALE);
   const paneWidth = clampValue(windowWidth * PANE_WIDTH_RATIO, MIN_PANE_WIDTH, MAX_PANE_WIDTH) * textScale;
   const contentWidth = windowWidth - insets.left - insets.right - paneWidth;
   const isSingleLineHeader = contentWidth >= SINGLE_LINE_HEADER_MIN_WIDTH * textScale;
+  const isTitleVisible = windowHeight >= TITLE_MIN_WINDOW_HEIGHT;
   const collection = findCollection(collections, selectedId) ?? collections.all;
   const hasItems = collection.items.length > 0;
+  const folderMenu = !search.isSearching && <FolderMenu collection={collection} />;
 
   function handleSelect(collectionId: string): void {
     search.setQuery('');
@@ -70,20 +74,27 @@ export function WideLibraryLayout({
       />
       <View style={[styles.content, { marginTop: insets.top }]}>
         <View style={[styles.header, isSingleLineHeader && styles.singleLineHeader]}>
-          <View style={[styles.headerGroup, isSingleLineHeader && styles.content]}>
-            <AppText
-              role="heading"
-              variant="largeTitle"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
-              style={styles.title}
-            >
-              {search.isSearching ? 'Search' : collection.name}
-            </AppText>
-            {!search.isSearching && <FolderMenu collection={collection} />}
-          </View>
+          {isTitleVisible && (
+            <View style={[styles.headerGroup, isSingleLineHeader && styles.content]}>
+              <AppText
+                role="heading"
+                variant="largeTitle"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+                style={styles.title}
+              >
+                {search.isSearching ? 'Search' : collection.name}
+              </AppText>
+              {folderMenu}
+            </View>
+          )}
           <View style={[styles.headerGroup, styles.controls]}>
-            <SearchField query={search.query} onChangeQuery={search.setQuery} style={styles.searchField} />
+            <SearchField
+              query={search.query}
+              onChangeQuery={search.setQuery}
+              style={isSingleLineHeader ? styles.fixedSearchField : styles.flexibleSearchField}
+            />
+            {!isTitleVisible && folderMenu}
             <AddMenu collection={collection} />
             {hasItems && <NewWorksheetButton collection={collection} shape="regular" />}
           </View>
@@ -102,5 +113,6 @@ const styles = StyleSheet.create({
   headerGroup: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
   title: { flexShrink: 1 },
   controls: { flexWrap: 'wrap' },
-  searchField: { width: 216, flexGrow: 1 },
+  fixedSearchField: { width: 240 },
+  flexibleSearchField: { width: 120, flexGrow: 1 },
 });

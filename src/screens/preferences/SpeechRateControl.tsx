@@ -9,6 +9,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { LabeledSlider } from '../../components/LabeledSlider';
 import { ListRow } from '../../components/ListRow';
 import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '../../domain/preferences/settings';
+import { formatSpeechRate } from '../../domain/speech/formatSpeechRate';
 import { useStores } from '../../hooks/useDependencies';
 import { SPACING } from '../../theme/metrics';
 
@@ -27,7 +28,7 @@ export function SpeechRateControl(): ReactElement {
 
   return (
     <View>
-      <ListRow title="Reading speed" icon={Gauge} value={`${speechRate.toFixed(1)}×`} />
+      <ListRow title="Reading speed" icon={Gauge} value={formatSpeechRate(speechRate)} />
       <LabeledSlider
         label="Reading speed"
         value={speechRate}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ColorSwatches } from '../../../components/ColorSwatches';
@@ -45,8 +45,18 @@ export function FolderDialog({ folder, onCreate, onClose }: FolderDialogProps): 
         <AppText aria-hidden variant="captionStrong" color="secondaryLabel">
           Colour
         </AppText>
-        <ColorSwatches colors={FOLDER_COLORS} selectedKey={color} onSelect={setColor} />
+        <ColorSwatches
+          colors={FOLDER_COLORS}
+          selectedKey={color}
+          onSelect={setColor}
+          style={styles.swatches}
+        />
       </View>
     </NameDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // Extends the touch targets into the dialog's padding, so that six fit on one line at a width of 320.
+  swatches: { marginHorizontal: -6 },
+});
