@@ -67,7 +67,11 @@ async function printPages(
   };
   return readPdfPages(
     browser,
-    await printHtml(browser, buildPageHtml(printablePage, paperSize, FONT_BASE64), paperSize),
+    await printHtml(
+      browser,
+      buildPageHtml(printablePage, { title: 'Page', paperSize, fontBase64: FONT_BASE64 }),
+      paperSize,
+    ),
   );
 }
 

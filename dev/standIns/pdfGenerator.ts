@@ -20,7 +20,10 @@ export function createPreviewPdfGenerator(parameters: URLSearchParams): PdfGener
       if (!response.ok) {
         throw new Error(`POST /print returned status ${response.status}`);
       }
-      return URL.createObjectURL(await response.blob());
+      const pdfBlob = await response.blob();
+      // Chromium writes page objects uncompressed.
+      const pageCount = (await pdfBlob.text()).split(/\/Type \/Page\b/).length - 1;
+      return { uri: URL.createObjectURL(pdfBlob), pageCount };
     },
   };
 }

@@ -44,4 +44,9 @@ for (const platform of ['ios', 'android']) {
     );
     assert.deepEqual(unexpectedPaths, []);
   });
+
+  test(`the ${platform} Hermes bundle leaves the PDF libraries to the WebView`, () => {
+    const unexpectedPaths = listSourcePaths(platform).filter((path) => /pdfjs-dist|pdf-lib/.test(path));
+    assert.deepEqual(unexpectedPaths, []);
+  });
 }

@@ -1,24 +1,22 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { buildPdfFileName } from '../domain/export/buildPdfFileName';
-import { createPdfAssembler } from '../domain/export/createPdfAssembler';
-import type { PageSizeOption } from '../domain/export/paperSize';
 import type { Worksheet } from '../domain/library/types';
 import type { FileSharer } from '../services/fileSharer';
 import type { FileLocation } from '../services/fileStorage';
+import type { ImageProcessor } from '../services/imageProcessor';
 import type { Notifier } from '../services/notifier';
+import type { PrintedPdf } from '../services/pdfGenerator';
 import { StorageFullError } from '../services/storageFullError';
 import type { ContentStore } from './contentStore';
-import { createPagePrinter, type PagePrinterDependencies } from './createPagePrinter';
+import { type PrintDependencies, type PrintOptions, printPage } from './printPage';
 
-/** The finished PDF is held in memory, at up to about 1 MB a page. */
+/** The pages are joined in memory, at up to about 1 MB each. */
 export const MAX_EXPORT_PAGE_COUNT = 200;
 
-export interface ExportRequest {
-  title: string;
+interface ExportRequest extends PrintOptions {
   pages: Worksheet[];
-  pageSize: PageSizeOption;
-  includeDrawings: boolean;
 }
 
 export interface ExportState {
@@ -32,46 +30,54 @@ export interface ExportState {
 
 export type ExportStore = StoreApi<ExportState>;
 
-interface ExportDependencies extends PagePrinterDependencies {
+interface ExportDependencies extends PrintDependencies {
   contentStore: ContentStore;
   fileSharer: FileSharer;
+  imageProcessor: ImageProcessor;
   notifier: Notifier;
 }
 
 export function createExportStore(dependencies: ExportDependencies): ExportStore {
-  const { contentStore, fileSharer, fileStorage, notifier } = dependencies;
-  const pagePrinter = createPagePrinter(dependencies);
+  const { contentStore, fileSharer, fileStorage, imageProcessor, notifier } = dependencies;
+  // The printer takes one call at a time, and a cancelled export may still be in its last one.
+  const runExclusive = pLimit(1);
   let activeRequest: ExportRequest | null = null;
-  let sharedFileUri: string | null = null;
+  // The receiving app may read a shared file late, so it stays until the next export or launch.
+  let latestPdfUri: string | null = null;
 
-  /** The receiving app may read the file late, so it stays until the next export or launch. */
-  async function sharePdf(pdfBytes: Uint8Array, fileName: string): Promise<void> {
-    if (sharedFileUri !== null) {
-      await fileStorage.deleteFile(sharedFileUri);
+  async function assemblePdf(printedPdfs: PrintedPdf[], title: string): Promise<string> {
+    const location: FileLocation = { directory: 'temporary', fileName: buildPdfFileName(title) };
+    if (latestPdfUri !== null) {
+      await fileStorage.deleteFile(latestPdfUri);
     }
-    const location: FileLocation = { directory: 'temporary', fileName };
-    await fileStorage.writeBytes(location, pdfBytes);
-    sharedFileUri = fileStorage.getFileUri(location);
-    notifier.announceText('PDF ready');
-    await fileSharer.shareFile({ uri: sharedFileUri, fileName, mimeType: 'application/pdf' });
+    if (printedPdfs.length === 1 && printedPdfs[0].pageCount === 1) {
+      await fileStorage.moveFile(printedPdfs[0].uri, location);
+    } else {
+      const printedUris = printedPdfs.map(({ uri }) => uri);
+      await imageProcessor.joinFirstPages(printedUris, title, location);
+    }
+    latestPdfUri = fileStorage.getFileUri(location);
+    return latestPdfUri;
   }
 
   return createStore<ExportState>((set) => {
-    /** Returns null when the export was cancelled. */
-    async function buildPdf(request: ExportRequest): Promise<Uint8Array | null> {
-      const assembler = await createPdfAssembler(request.title);
-      for (const [pageIndex, worksheet] of request.pages.entries()) {
-        const content = await contentStore.getState().readContent(worksheet.id);
-        const printedContent = request.includeDrawings ? content : { ...content, strokes: [] };
-        await assembler.appendFirstPage(
-          await pagePrinter.printPage(worksheet, printedContent, request.pageSize),
-        );
-        if (activeRequest !== request) {
-          return null;
+    /** Returns the URI of the finished PDF, or null when the export was cancelled. */
+    async function createPdf(request: ExportRequest): Promise<string | null> {
+      const printedPdfs: PrintedPdf[] = [];
+      try {
+        for (const worksheet of request.pages) {
+          const content = await contentStore.getState().readContent(worksheet.id);
+          printedPdfs.push(await printPage(dependencies, worksheet, content, request));
+          if (activeRequest !== request) {
+            return null;
+          }
+          set({ printedPageCount: printedPdfs.length });
         }
-        set({ printedPageCount: pageIndex + 1 });
+        const pdfUri = await assemblePdf(printedPdfs, request.title);
+        return activeRequest === request ? pdfUri : null;
+      } finally {
+        await Promise.allSettled(printedPdfs.map(({ uri }) => fileStorage.deleteFile(uri)));
       }
-      return assembler.buildBytes();
     }
 
     return {
@@ -83,11 +89,16 @@ export function createExportStore(dependencies: ExportDependencies): ExportStore
         set({ status: 'running', printedPageCount: 0 });
         notifier.announceText('Creating PDF');
         try {
-          const pdfBytes = await buildPdf(request);
-          if (pdfBytes === null) {
+          const uri = await runExclusive(() => createPdf(request));
+          if (uri === null) {
             return false;
           }
-          await sharePdf(pdfBytes, buildPdfFileName(request.title));
+          notifier.announceText('PDF ready');
+          await fileSharer.shareFile({
+            uri,
+            fileName: buildPdfFileName(request.title),
+            mimeType: 'application/pdf',
+          });
           set({ status: 'idle' });
           return true;
         } catch (error) {

@@ -12,9 +12,10 @@ const A4_SIZE = { width: 595, height: 842 };
 test('prints at the paper size, unaffected by the system font size', async () => {
   jest.mocked(printToFileAsync).mockResolvedValue({ uri: 'file:///cache/Print/1.pdf', numberOfPages: 1 });
 
-  await expect(createDevicePdfGenerator().printHtml('<svg/>', A4_SIZE)).resolves.toBe(
-    'file:///cache/Print/1.pdf',
-  );
+  await expect(createDevicePdfGenerator().printHtml('<svg/>', A4_SIZE)).resolves.toEqual({
+    uri: 'file:///cache/Print/1.pdf',
+    pageCount: 1,
+  });
   expect(printToFileAsync).toHaveBeenCalledWith({ html: '<svg/>', ...A4_SIZE, textZoom: 100 });
 });
 

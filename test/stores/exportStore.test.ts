@@ -1,6 +1,6 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 
-import { PRINT_TIMEOUT_MS } from '../../src/stores/createPagePrinter';
+import { PRINT_TIMEOUT_MS } from '../../src/stores/printPage';
 import { createTestItem, readSampleContent } from '../support/createTestItem';
 import { createTestStores } from '../support/createTestStores';
 
@@ -23,6 +23,16 @@ test('the shared PDF has one page for each worksheet, without the blank pages th
 
   const pdfDocument = await PDFDocument.load(await fileStorage.readBytes(fileSharer.shareRequests[0].uri));
   expect(pdfDocument.getPageCount()).toBe(3);
+});
+
+test('a single printed page is shared without the image processor', async () => {
+  const { exportPdf, fileStorage, imageProcessor, pdfGenerator } = await prepareExport();
+  const uri = 'file:///cache/Print/single.pdf';
+  fileStorage.files.set(uri, Buffer.from('%PDF'));
+  jest.spyOn(pdfGenerator, 'printHtml').mockResolvedValue({ uri, pageCount: 1 });
+  jest.spyOn(imageProcessor, 'joinFirstPages').mockRejectedValue(new Error('WebView ended'));
+
+  await expect(exportPdf()).resolves.toBe(true);
 });
 
 test('reports progress after each page', async () => {

@@ -21,7 +21,7 @@ export function createFakePdfGenerator(fileStorage: InMemoryFileStorage) {
       pdfDocument.addPage([paperSize.width, paperSize.height]);
       const uri = `file:///cache/Print/${printRequests.length}.pdf`;
       fileStorage.files.set(uri, await pdfDocument.save());
-      return uri;
+      return { uri, pageCount: pdfDocument.getPageCount() };
     },
   };
 }

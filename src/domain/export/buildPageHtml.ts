@@ -1,14 +1,26 @@
+import escapeHtml from 'escape-html';
+
 import type { Size } from '../geometry/types';
 import { buildPageSvg, type PrintablePage } from './buildPageSvg';
+
+interface DocumentOptions {
+  title: string;
+  paperSize: Size;
+  fontBase64: string;
+}
 
 /**
  * Returns a document that prints `page` centred on one sheet of `paperSize` points.
  * The size of a CSS pixel differs by platform, so the SVG is sized by percentage; at 100%, rounding adds
  * a second sheet. The font and image are data URIs because iOS prints no local file.
  */
-export function buildPageHtml(page: PrintablePage, paperSize: Size, fontBase64: string): string {
+export function buildPageHtml(
+  page: PrintablePage,
+  { title, paperSize, fontBase64 }: DocumentOptions,
+): string {
   return `<!doctype html>
 <meta charset="utf-8">
+<title>${escapeHtml(title)}</title>
 <style>
 @page { margin: 0 }
 @font-face { font-family: AnswerFont; src: url(data:font/ttf;base64,${fontBase64}) }

@@ -17,8 +17,8 @@ export function createDevicePdfGenerator(): PdfGenerator {
     },
     async printHtml(html, { width, height }) {
       // Without textZoom, Android scales the text by the system font size.
-      const { uri } = await printToFileAsync({ html, width, height, textZoom: 100 });
-      return uri;
+      const { uri, numberOfPages } = await printToFileAsync({ html, width, height, textZoom: 100 });
+      return { uri, pageCount: numberOfPages };
     },
   };
 }
