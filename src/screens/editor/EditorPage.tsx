@@ -49,9 +49,10 @@ export function EditorPage({
   );
   const { imageUri } = useCurrentWorksheet();
   const [failedImageUri, setFailedImageUri] = useState<string | null>(null);
+  const isImageMissing = failedImageUri === imageUri;
   return (
     <>
-      <PageImage imageUri={imageUri} onError={() => setFailedImageUri(imageUri)} />
+      <PageImage imageUri={imageUri} isMissing={isImageMissing} onError={() => setFailedImageUri(imageUri)} />
       <AnswerLayer />
       <StrokeLayers />
       {mode === 'read' && <ReadModeLayer />}
@@ -63,7 +64,7 @@ export function EditorPage({
       </View>
       <FitPageButton />
       <View onLayout={onBottomBarLayout} style={[styles.bars, { bottom: bottomBarOffset }]}>
-        {failedImageUri === imageUri && (
+        {isImageMissing && (
           <FloatingNotice
             tone="warning"
             icon={ImageOff}

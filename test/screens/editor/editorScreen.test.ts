@@ -121,7 +121,7 @@ test('a page that could not be read opens after Try again', async () => {
   expect(screen.getByTestId('page-image')).toBeVisible();
 });
 
-test('a page with a missing image keeps its answers readable', async () => {
+test('a page with a missing image keeps its answers and recognised text readable', async () => {
   const content = readSampleContent('water-cycle', { answeredFieldCount: 1 });
   await openEditor({ contents: [content] });
 
@@ -129,5 +129,6 @@ test('a page with a missing image keeps its answers readable', async () => {
 
   const viewport = within(screen.getByTestId('page-viewport'));
   expect(viewport.getByText('The picture of this page is missing')).toBeVisible();
+  expect(viewport.getByText('puddle', { includeHiddenElements: true })).toBeOnTheScreen();
   expect(viewport.getByText(content.textBoxes[0].text, { includeHiddenElements: true })).toBeOnTheScreen();
 });
