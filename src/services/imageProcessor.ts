@@ -1,6 +1,7 @@
 import type { CropCorners, ImageFile, PageAdjustments } from '../domain/capture/types';
 import type { AnswerField } from '../domain/content/types';
 import type { RecognizedBlock, RecognizedWord } from '../domain/recognition/types';
+import type { FileLocation } from './fileStorage';
 
 export interface RenderedPdfPage {
   image: ImageFile;
@@ -18,7 +19,7 @@ export interface PdfDocument {
 }
 
 /**
- * Pixel work, run one call at a time off the JS and UI threads. Rendered images are temporary JPEGs,
+ * Pixel and PDF work, one call at a time, off the JS and UI threads. Rendered images are temporary JPEGs,
  * which the caller deletes. Methods reject with ImportError, or with StorageFullError on a full disk.
  */
 export interface ImageProcessor {
@@ -30,4 +31,6 @@ export interface ImageProcessor {
   renderPhoto(imageUri: string, adjustments: PageAdjustments): Promise<ImageFile>;
   detectAnswerFields(imageUri: string, words: RecognizedWord[]): Promise<AnswerField[]>;
   openPdf(pdfUri: string): Promise<PdfDocument>;
+  /** Writes one PDF with the first page of each of `pdfUris`. Leaves no file when it rejects. */
+  joinFirstPages(pdfUris: string[], title: string, destination: FileLocation): Promise<void>;
 }

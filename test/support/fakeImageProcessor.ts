@@ -1,6 +1,7 @@
 import { rotateSize } from '../../src/domain/capture/imageSizes';
 import type { CropCorners, PageAdjustments } from '../../src/domain/capture/types';
 import type { AnswerField } from '../../src/domain/content/types';
+import type * as AssemblerModule from '../../src/domain/export/createPdfAssembler';
 import type { RecognizedBlock } from '../../src/domain/recognition/types';
 import type { FileStorage } from '../../src/services/fileStorage';
 import type { ImageProcessor } from '../../src/services/imageProcessor';
@@ -44,6 +45,18 @@ export function createFakeImageProcessor(
     renderPhoto(_imageUri, adjustments) {
       processor.renderedAdjustments.push(adjustments);
       return writeImage(adjustments.quarterTurnCount);
+    },
+
+    async joinFirstPages(pdfUris, title, destination) {
+      // Loading pdf-lib is slow, so only the tests that export do it.
+      const { createPdfAssembler } = jest.requireActual<typeof AssemblerModule>(
+        '../../src/domain/export/createPdfAssembler',
+      );
+      const assembler = await createPdfAssembler(title);
+      for (const pdfUri of pdfUris) {
+        await assembler.appendFirstPage(await fileStorage.readBytes(pdfUri));
+      }
+      await fileStorage.writeBytes(destination, await assembler.buildBytes());
     },
 
     async openPdf() {

@@ -5,6 +5,7 @@ import type { ImageFile } from '../../domain/capture/types';
 import type { FileLocation, FileStorage } from '../fileStorage';
 import type { IdGenerator } from '../idGenerator';
 import type { ImageProcessor, PdfDocument } from '../imageProcessor';
+import { createPageJoiner } from './imageProcessing/createPageJoiner';
 import type { ProcessorBridge } from './imageProcessing/createProcessorBridge';
 import type { EncodedImage } from './imageProcessing/protocol';
 
@@ -77,6 +78,7 @@ export function createDeviceImageProcessor({
   return {
     preloadProcessor: bridge.startSession,
     openPdf,
+    joinFirstPages: createPageJoiner(bridge, fileStorage),
 
     async detectPageCorners(imageUri) {
       return callOperation('detectPageCorners', { imageBase64: await fileStorage.readBase64(imageUri) });

@@ -8,11 +8,13 @@ export interface EncodedImage extends Size {
   jpegBase64: string;
 }
 
-/** What the WebView can do. Every input and output crosses the bridge as JSON. */
-interface OperationSignatures {
+export interface PhotoSignatures {
   detectPageCorners(input: { imageBase64: string }): CropCorners | null;
   renderPhoto(input: { imageBase64: string; adjustments: PageAdjustments }): EncodedImage;
   detectAnswerFields(input: { imageBase64: string; words: RecognizedWord[] }): AnswerField[];
+}
+
+export interface PdfSignatures {
   /** Replaces the loaded PDF with an empty buffer for the chunks of the next. */
   allocatePdf(input: { byteCount: number }): void;
   writePdfChunk(input: { offset: number; base64: string }): void;
@@ -24,6 +26,16 @@ interface OperationSignatures {
   closePdf(input: { documentId: string }): void;
 }
 
+export interface AssemblySignatures {
+  startAssembly(input: { title: string }): void;
+  appendFirstPage(input: { pdfBase64: string }): void;
+  /** The first call completes the PDF, and each call returns its next bytes. */
+  readAssembledChunk(input: { maxByteCount: number }): { base64: string; isLast: boolean };
+}
+
+/** What the WebView can do. Every input and output crosses the bridge as JSON. */
+type OperationSignatures = PhotoSignatures & PdfSignatures & AssemblySignatures;
+
 export type OperationName = keyof OperationSignatures;
 export type OperationInput<Name extends OperationName> = Parameters<OperationSignatures[Name]>[0];
 export type OperationOutput<Name extends OperationName> = ReturnType<OperationSignatures[Name]>;
@@ -31,8 +43,6 @@ export type OperationOutput<Name extends OperationName> = ReturnType<OperationSi
 export type Operations<Names extends OperationName = OperationName> = {
   [Name in Names]: (input: OperationInput<Name>) => Promise<OperationOutput<Name>>;
 };
-
-export type PdfOperationName = Extract<OperationName, `${string}Pdf${string}`>;
 
 export interface ProcessorRequest<Name extends OperationName = OperationName> {
   operation: Name;

@@ -4,7 +4,7 @@ import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { ImportError } from '../../../../domain/capture/importError';
 import { MAX_IMAGE_EDGE_PIXELS } from '../../../../domain/capture/importLimits';
 import { THUMBNAIL_TRANSFORM } from '../../../imageManipulator';
-import type { Operations, PdfOperationName } from '../protocol';
+import type { Operations, PdfSignatures } from '../protocol';
 import type * as PdfRenderer from './pdfRenderer';
 
 /** pdf.js needs Safari 18 or Chrome 125, which are the first versions to support both declarations. */
@@ -17,7 +17,7 @@ function requirePdfRenderer(): typeof PdfRenderer {
   return require('./pdfRenderer');
 }
 
-export function createPdfOperations(): Operations<PdfOperationName> {
+export function createPdfOperations(): Operations<keyof PdfSignatures> {
   let pdfBytes = new Uint8Array();
   let loadedPdf: { documentId: string; document: PDFDocumentProxy } | null = null;
 

@@ -1,9 +1,14 @@
 import { ImportError } from '../../../../domain/capture/importError';
 import type { OperationName, Operations, ProcessorRequest, ProcessorResponse } from '../protocol';
+import { createAssemblyOperations } from './createAssemblyOperations';
 import { createPdfOperations } from './createPdfOperations';
 import { PHOTO_OPERATIONS } from './photoOperations';
 
-const operations: Operations = { ...PHOTO_OPERATIONS, ...createPdfOperations() };
+const operations: Operations = {
+  ...PHOTO_OPERATIONS,
+  ...createPdfOperations(),
+  ...createAssemblyOperations(),
+};
 
 async function runOperation<Name extends OperationName>({
   operation,

@@ -5,10 +5,10 @@ import { detectAnswerFields } from '../../../../imaging/fields/detectAnswerField
 import { correctPerspective } from '../../../../imaging/scan/correctPerspective';
 import { DETECTION_LONG_EDGE_PIXELS, detectPageCorners } from '../../../../imaging/scan/detectPageCorners';
 import { normalizeIllumination } from '../../../../imaging/scan/normalizeIllumination';
-import type { Operations, PdfOperationName } from '../protocol';
+import type { Operations, PhotoSignatures } from '../protocol';
 import { decodePixelImage, encodePixelImage } from './canvasImages';
 
-export const PHOTO_OPERATIONS: Omit<Operations, PdfOperationName> = {
+export const PHOTO_OPERATIONS: Operations<keyof PhotoSignatures> = {
   async detectPageCorners({ imageBase64 }) {
     const photo = await decodePixelImage(imageBase64, { maxEdgePixels: DETECTION_LONG_EDGE_PIXELS });
     const corners = detectPageCorners(photo);
