@@ -37,7 +37,10 @@ export interface ContentState {
   readSearchTexts(worksheetIds: string[]): Promise<Map<string, string>>;
   /** Saves pending edits now. Never rejects; `saveStatus` holds the result. */
   flushEdits(): Promise<void>;
-  /** Saves pending edits and releases the content that was saved. */
+  /**
+   * Saves pending edits and releases the content that was saved. A failure shows a toast, because the Editor,
+   * which displays `saveStatus`, has closed.
+   */
   closeContents(): Promise<void>;
 }
 
@@ -101,16 +104,8 @@ export function createContentStore(context: DataContext): ContentStore {
       }));
     }
 
-    function handleSaveFailure(error: unknown): void {
-      const saveStatus = error instanceof StorageFullError ? 'storageFull' : 'failed';
-      if (saveStatus !== get().saveStatus) {
-        notifier.displayToast(describeSaveError(error));
-        set({ saveStatus });
-      }
-      autosaveTimer.scheduleRetry();
-    }
-
-    async function saveChanges(): Promise<void> {
+    /** Resolves with the errors of the saves that failed. */
+    async function saveChanges(): Promise<unknown[]> {
       autosaveTimer.cancelSave();
       const errors: unknown[] = [];
       for (const [worksheetId, change] of [...unsavedChanges]) {
@@ -125,10 +120,12 @@ export function createContentStore(context: DataContext): ContentStore {
         }
       }
       if (errors.length > 0) {
-        handleSaveFailure(errors[0]);
+        set({ saveStatus: errors[0] instanceof StorageFullError ? 'storageFull' : 'failed' });
+        autosaveTimer.scheduleRetry();
       } else {
         set({ saveStatus: unsavedChanges.size > 0 ? 'pending' : 'saved' });
       }
+      return errors;
     }
 
     async function readContent(worksheetId: string): Promise<WorksheetContent> {
@@ -141,7 +138,10 @@ export function createContentStore(context: DataContext): ContentStore {
       saveStatus: 'saved',
       readContent,
       readSearchTexts: contentRepository.readSearchTexts,
-      flushEdits: () => runExclusive(saveChanges),
+
+      async flushEdits() {
+        await runExclusive(saveChanges);
+      },
 
       openContent: (worksheetId) =>
         runExclusive(async () => {
@@ -183,7 +183,10 @@ export function createContentStore(context: DataContext): ContentStore {
 
       closeContents: () =>
         runExclusive(async () => {
-          await saveChanges();
+          const errors = await saveChanges();
+          if (errors.length > 0) {
+            notifier.displayToast(describeSaveError(errors[0]));
+          }
           const unsavedContents = [...unsavedChanges].map(([worksheetId, { content }]) => [
             worksheetId,
             content,

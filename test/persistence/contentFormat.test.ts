@@ -114,6 +114,22 @@ test('measures the UTF-8 size from above, within 100 bytes', () => {
   });
 });
 
+test('measures edited content as it measures a fresh copy', () => {
+  fc.assert(
+    fc.property(fc.array(fc.option(fc.nat(5), { freq: 2 })), (erasedIndexes) => {
+      let content = generateContent(WORKSHEET_ID, { wordCount: 0, strokeCount: 3, pointCount: 2 });
+      erasedIndexes.forEach((erasedIndex, step) => {
+        const remainingStrokes = content.strokes.filter((_stroke, index) => index !== erasedIndex);
+        content = {
+          ...content,
+          strokes: [...remainingStrokes, generateStroke(WORKSHEET_ID, step, step + 1)],
+        };
+        expect(measureContent(content)).toBe(measureContent(JSON.parse(JSON.stringify(content))));
+      });
+    }),
+  );
+});
+
 test('rejects a value that is truncated anywhere', () => {
   fc.assert(
     fc.property(contentArbitrary, fc.nat(), (content, length) => {

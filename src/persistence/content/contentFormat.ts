@@ -12,14 +12,10 @@ import {
   textBlockSchema,
   textBoxSchema,
 } from './contentSchema';
+import { createListEncoder, type JsonFragment } from './listEncoder';
 import { decodePolyline, encodePolyline } from './polyline';
 
 // Content is immutable, so the JSON of each record is cached by identity and an edit encodes only what changed.
-
-interface JsonFragment {
-  json: string;
-  byteCount: number;
-}
 
 /** An upper bound for the property names, brackets and `schemaVersion` around the fragments. */
 const ENVELOPE_BYTE_COUNT = 100;
@@ -58,23 +54,6 @@ function encodeStroke(stroke: Stroke): JsonFragment {
   }
   const { tool, color, width, z, points } = stroke;
   return buildFragment(strokeSchema, [tool, color, width, z, encodePolyline(points)]);
-}
-
-interface ListEncoder<Element> {
-  getJson(elements: Element[]): string;
-  getByteCount(elements: Element[]): number;
-}
-
-function createListEncoder<Element extends object>(
-  encodeElement: (element: Element) => JsonFragment,
-): ListEncoder<Element> {
-  const getFragment = memoizeByIdentity(encodeElement);
-  return {
-    getJson: (elements) => `[${elements.map((element) => getFragment(element).json).join(',')}]`,
-    getByteCount: memoizeByIdentity((elements: Element[]) =>
-      elements.reduce((byteCount, element) => byteCount + getFragment(element).byteCount + ','.length, 0),
-    ),
-  };
 }
 
 const answerFieldEncoder = createListEncoder((field: AnswerField) => buildFragment(answerFieldSchema, field));

@@ -1,3 +1,4 @@
+import type { WorksheetContent } from '../../domain/content/types';
 import { containsAllAnswers } from '../../domain/library/containsAllAnswers';
 import type { LibraryItem, Worksheet, WorksheetRecord } from '../../domain/library/types';
 import type { ArchivedItem, ProgressListener } from '../../persistence/backup/archiveFormat';
@@ -38,6 +39,17 @@ function indexItemsByPageId(items: LibraryItem[]): Map<string, LibraryItem[]> {
   return itemsByPageId;
 }
 
+/** Resolves with undefined when a second attempt fails too, so that one transient error adds no duplicate. */
+function readLibraryContent(
+  context: DataContext,
+  worksheetId: string,
+): Promise<WorksheetContent | undefined> {
+  return context
+    .readContent(worksheetId)
+    .catch(() => context.readContent(worksheetId))
+    .catch(ignoreError);
+}
+
 type PagePredicate = (page: Worksheet, archivedPage: WorksheetRecord | undefined) => Promise<boolean>;
 
 /** Returns the `versions` whose pages all satisfy `predicate`. Checks one page at a time. */
@@ -73,13 +85,13 @@ export async function planRestore(
     // A page that was recovered from its image has a new `createdAt`, and has lost its answers.
     (page.createdAt === archivedPage.createdAt &&
       (!archive.hasImage('pages', archivedPage.id) || (await hasPageFile(fileStorage, 'pages', page.id))) &&
-      (await context.readContent(page.id).catch(ignoreError)) !== undefined);
+      (await readLibraryContent(context, page.id)) !== undefined);
 
   const isPageRedundant: PagePredicate = async (page, archivedPage) => {
     if (!archivedPage || !archive.hasImage('pages', archivedPage.id)) {
       return false;
     }
-    const content = await context.readContent(page.id).catch(ignoreError);
+    const content = await readLibraryContent(context, page.id);
     return (
       content !== undefined &&
       containsAllAnswers(await archive.readContent(archivedPage.id, page.id), content)

@@ -1,5 +1,5 @@
 import { createFaultInjector, FAULT_KINDS } from '../../support/storage/faultInjector';
-import { findInconsistencies, readSnapshot, sortSnapshot } from '../../support/storage/librarySnapshot';
+import { findInconsistencies, readSnapshot } from '../../support/storage/librarySnapshot';
 import { cloneDevice, createTestDevice, launchSession } from '../../support/storage/testDevice';
 import { COMMAND_NAMES, prepareArchive } from './commands';
 import { createSimulation, type Step } from './simulation';
@@ -49,7 +49,7 @@ describe.each(FAULT_KINDS)('%s at every storage and file operation', (kind) => {
     }
   });
 
-  test('a restore that replaces an older version leaves only whole versions', async () => {
+  test('a restore that replaces an older version leaves exactly one version', async () => {
     const source = await launchSession();
     const item = await source.createItem('Fractions', ['page 1', 'page 2']);
     const oldArchive = await source.createArchive();
@@ -57,9 +57,6 @@ describe.each(FAULT_KINDS)('%s at every storage and file operation', (kind) => {
     await source.saveAnswer(item.id, '3/4');
     const newArchive = await source.createArchive();
     const newState = await readSnapshot(source);
-    // A version whose content fails to read is never replaced.
-    const stateWithBoth = sortSnapshot({ folderNames: [], items: [...oldState.items, ...newState.items] });
-    const validStates = [oldState, newState, ...(kind.startsWith('error') ? [stateWithBoth] : [])];
 
     const faultCount = await injectAtEveryOperation(async (operationIndex) => {
       const { device, restoreArchive } = await launchSession();
@@ -72,7 +69,7 @@ describe.each(FAULT_KINDS)('%s at every storage and file operation', (kind) => {
       );
 
       const nextSession = await launchSession(device);
-      expect(validStates).toContainEqual(await readSnapshot(nextSession));
+      expect([oldState, newState]).toContainEqual(await readSnapshot(nextSession));
       expect(findInconsistencies(nextSession)).toEqual([]);
       return isTriggered;
     });
