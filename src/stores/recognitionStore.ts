@@ -48,6 +48,10 @@ interface RecognitionDependencies {
   contentStore: ContentStore;
 }
 
+function isUnfinished({ ocrStatus }: Worksheet): boolean {
+  return ocrStatus === 'pending' || ocrStatus === 'running';
+}
+
 /** Watches the library and recognises each unfinished page, one at a time. */
 export function createRecognitionStore(dependencies: RecognitionDependencies): RecognitionStore {
   const { textRecognizer, imageProcessor, fileStorage, notifier, libraryStore, contentStore } = dependencies;
@@ -87,7 +91,7 @@ export function createRecognitionStore(dependencies: RecognitionDependencies): R
     return libraryStore
       .getState()
       .items.flatMap((item) => item.pages)
-      .filter(({ ocrStatus }) => ocrStatus === 'pending' || ocrStatus === 'running');
+      .filter(isUnfinished);
   }
 
   function findNextPage(): Worksheet | undefined {
@@ -158,6 +162,11 @@ export function createRecognitionStore(dependencies: RecognitionDependencies): R
     isProcessing = false;
   }
 
-  libraryStore.subscribe(() => void processQueue());
+  // Every autosave calls this listener, so it reads the pages of changed items only.
+  libraryStore.subscribe(({ items }, { items: previousItems }) => {
+    if (items.some((item, index) => item !== previousItems[index] && item.pages.some(isUnfinished))) {
+      void processQueue();
+    }
+  });
   return store;
 }

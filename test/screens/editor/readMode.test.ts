@@ -178,9 +178,7 @@ describe('a page in another language', () => {
     await pressControl('button', 'No thanks');
     await pressControl('button', /^Speed/);
 
-    await act(async () =>
-      fireEvent(screen.getByRole('switch', { name: 'Read in Spanish' }), 'valueChange', true),
-    );
+    await act(async () => fireEvent(screen.getByLabelText('Read in Spanish'), 'valueChange', true));
     await pressControl('button', 'Next paragraph');
 
     expect(synthesizer.utterances).toMatchObject([{ voice: { languageTag: 'es-ES' } }]);
