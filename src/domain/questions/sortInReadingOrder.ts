@@ -1,8 +1,8 @@
 import type { TextBlock } from '../content/types';
 import { getHorizontalOverlap } from '../geometry/rects';
 import type { ImageRect } from '../geometry/types';
-import { getParagraphs } from '../recognition/paragraphs';
-import { groupIntoRows, splitIntoRuns } from '../recognition/rows';
+import { getLines } from '../recognition/paragraphs';
+import { groupIntoRows, isSameRow, splitIntoRuns } from '../recognition/rows';
 import { findAnchorLine } from './findAnchorLine';
 
 /** In cell heights. Rectangles closer than this are cells of one table row. */
@@ -12,16 +12,22 @@ function isSeparate(left: ImageRect, right: ImageRect): boolean {
   return -getHorizontalOverlap(left, right) > MAX_CELL_GAP * Math.min(left.h, right.h);
 }
 
-/** Sorts fields and text boxes by the reading order of the text that each belongs to. */
+/**
+ * Sorts fields and text boxes by the column of the text that each belongs to, then row by row. A column is
+ * a run of lines that the reading order follows down the page.
+ */
 export function sortInReadingOrder<Rect extends ImageRect>(rects: Rect[], textBlocks: TextBlock[]): Rect[] {
-  const lines = getParagraphs(textBlocks).flatMap((paragraph) => paragraph.lines);
+  const lines = getLines(textBlocks);
+  const columns = splitIntoRuns(lines, (previous, next) => next.y < previous.y || isSameRow(previous, next));
+
+  function findColumnIndex(rect: Rect): number {
+    const anchorLine = findAnchorLine(rect, lines);
+    return anchorLine ? columns.findIndex((column) => column.includes(anchorLine)) : 0;
+  }
+
   return groupIntoRows(rects)
     .flatMap((row) => splitIntoRuns(row, isSeparate))
-    .map((cells, index) => ({
-      cells,
-      index,
-      order: Math.max(...cells.map((cell) => findAnchorLine(cell, lines)?.order ?? -1)),
-    }))
-    .sort((first, second) => first.order - second.order || first.index - second.index)
+    .map((cells, index) => ({ cells, index, columnIndex: Math.max(...cells.map(findColumnIndex)) }))
+    .sort((first, second) => first.columnIndex - second.columnIndex || first.index - second.index)
     .flatMap(({ cells }) => cells);
 }

@@ -27,6 +27,10 @@ test('orders the cells of a table without row headings row by row', () => {
   ).toEqual([0, 1, 2, 3]);
 });
 
+test('orders side-by-side rules from left to right when the text above them is uneven', () => {
+  expect(sortFieldIndexes('42        10        58', '25', '______    ______    ______')).toEqual([0, 1, 2]);
+});
+
 test('orders blanks by position on a page without text', () => {
   expect(sortFieldIndexes('_____     _____', '_____')).toEqual([0, 1, 2]);
 });
