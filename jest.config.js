@@ -52,6 +52,8 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'logic',
+      // Pixel loops call Math millions of times, and global lookups are slow in Jest's sandbox.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/test/{dev,domain,imaging,persistence,stores,theme}/**/*.test.ts'],
     },
     createPlatformProject('ios'),

@@ -1,8 +1,9 @@
+import { clampValue } from '../../../domain/geometry/clampValue';
 import type { Size } from '../../../domain/geometry/types';
 import { getWhiteness } from '../raster/color';
 import { getCellIndex } from '../raster/plane';
 import { readSurfaceColor, type PhotoAnalysis } from './analyzePhoto';
-import { getLineOffset, getLinePoint, reverseLine, type Line } from './line';
+import { getLineOffset, getLinePoint, reverseLine, shiftLine, type Line } from './line';
 
 /** Edge points up to this many cells from a line support it, which tolerates curled paper. */
 const SEARCH_RADIUS = 2;
@@ -13,7 +14,9 @@ const MIN_ALIGNMENT_COSINE = 0.9;
 /** The colours on the two sides of a line are read this many cells from it. */
 const SIDE_SAMPLE_OFFSET = 2.5;
 /** Paper is seldom darker than its surroundings, so such an edge gives only this share of its support. */
-const DARK_INTERIOR_FACTOR = 0.5;
+const DARK_INTERIOR_FACTOR = 0.7;
+/** In cells. Removing ink widens the page slightly, and the crop should show no sliver of desk. */
+const BORDER_INSET = 0.5;
 
 /** A possible side of the page, which lies on the right of `line`. */
 export interface Border {
@@ -64,8 +67,8 @@ export function createEdgeBorders(line: Line, photo: PhotoAnalysis): Border[] {
     backwardSupport[index] += backwardSupport[index - 1];
   }
   return [
-    { line, isFrame: false, cumulativeSupport: forwardSupport },
-    { line: reverseLine(line), isFrame: false, cumulativeSupport: backwardSupport },
+    { line: shiftLine(line, BORDER_INSET), isFrame: false, cumulativeSupport: forwardSupport },
+    { line: shiftLine(reverseLine(line), BORDER_INSET), isFrame: false, cumulativeSupport: backwardSupport },
   ];
 }
 
@@ -81,7 +84,7 @@ export function createFrameBorders({ width, height }: Size): Border[] {
 
 function getSupportUpTo({ cumulativeSupport }: Border, position: number): number {
   const lastIndex = cumulativeSupport.length - 1;
-  return cumulativeSupport[Math.max(0, Math.min(lastIndex, Math.floor(position + lastIndex / 2)))];
+  return cumulativeSupport[clampValue(Math.floor(position + lastIndex / 2), 0, lastIndex)];
 }
 
 /** Returns the mean edge support, from 0 to 1, between two positions along `border`. */

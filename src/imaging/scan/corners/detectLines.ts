@@ -1,12 +1,12 @@
 import type { EdgeMap, EdgePoint } from './detectEdges';
 import { fitLine, getLineOffset, getTurnSine, type Line } from './line';
 
-/** A point joins a segment when its normal is within about 22 degrees of the segment's mean normal. */
-const MIN_NORMAL_COSINE = 0.93;
+/** A point joins a segment when its normal is within about 25 degrees of the segment's mean normal. */
+const MIN_NORMAL_COSINE = 0.9;
 const MIN_SEGMENT_POINT_COUNT = 6;
 const MAX_SEGMENT_COUNT = 200;
 /** Segments are parts of one edge when they agree within this distance in cells and this sine. */
-const MAX_MERGE_OFFSET = 1.5;
+const MAX_MERGE_OFFSET = 2;
 const MAX_MERGE_SINE = 0.12;
 /** The search for quadrilaterals grows with the fourth power of this count. */
 const MAX_LINE_COUNT = 40;

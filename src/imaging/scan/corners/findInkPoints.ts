@@ -6,11 +6,11 @@ export const INK_TILE_SIZE_CELLS = 4;
 /** Ink is darker than its surface by at least this fraction. */
 const MIN_INK_CONTRAST = 0.18;
 /** Print lies on a smooth surface. The dark specks of carpet or stone lie on an uneven one. */
-const MIN_DEPTH_TO_GRADIENT_RATIO = 10;
+const MIN_DEPTH_TO_GRADIENT_RATIO = 12;
 const MIN_PAPER_LUMINANCE = 70;
 
 function hasInk(
-  { surface, darkestLuminance }: InkSeparation,
+  { surface, darkestGreen }: InkSeparation,
   gradientMagnitude: Plane,
   topLeftIndex: number,
 ): boolean {
@@ -20,9 +20,9 @@ function hasInk(
   for (let row = 0; row < INK_TILE_SIZE_CELLS; row++) {
     for (let column = 0; column < INK_TILE_SIZE_CELLS; column++) {
       const index = topLeftIndex + row * gradientMagnitude.width + column;
-      const luminance = (surface[0].values[index] + surface[1].values[index] + surface[2].values[index]) / 3;
+      const luminance = surface[1].values[index];
       surfaceLuminance += luminance / INK_TILE_SIZE_CELLS ** 2;
-      inkDepth = Math.max(inkDepth, luminance - darkestLuminance.values[index]);
+      inkDepth = Math.max(inkDepth, luminance - darkestGreen.values[index]);
       surfaceGradient = Math.max(surfaceGradient, gradientMagnitude.values[index]);
     }
   }

@@ -6,7 +6,7 @@ import type { Outline, Side } from './outline';
 /** Perspective keeps the angles of a page between about 45 and 135 degrees. */
 const MIN_CORNER_SINE = 0.7;
 /** Fractions of the grid's long edge. */
-const MAX_CORNER_OVERHANG = 0.1;
+const MAX_CORNER_OVERHANG = 0.07;
 const MIN_SIDE_LENGTH = 0.1;
 const MIN_SIDE_SUPPORT = 0.2;
 

@@ -36,6 +36,12 @@ export function getLinePoint(line: Line, position: number, offset: number): Grid
   };
 }
 
+/** Returns `line` moved `offset` cells to its right. */
+export function shiftLine(line: Line, offset: number): Line {
+  const { x, y } = getLinePoint(line, 0, offset);
+  return { x, y, directionX: line.directionX, directionY: line.directionY };
+}
+
 /** Returns the distance of `point` from `line`: positive on its right, which is inside a clockwise outline. */
 export function getLineOffset(line: Line, point: GridPoint): number {
   return (point.y - line.y) * line.directionX - (point.x - line.x) * line.directionY;

@@ -4,8 +4,10 @@ import { computeHomography, projectPoint } from '../perspective/homography';
 import { getMedianColor, type LogColor } from '../raster/color';
 import { readSurfaceColor, type PhotoAnalysis } from './analyzePhoto';
 import type { Border } from './border';
-import { getLineOffset, getLinePoint, type GridPoint } from './line';
+import { getLinePoint, type GridPoint } from './line';
 
+/** The margin and the background are read this many cells from a side. */
+export const MARGIN_OFFSET = 3;
 const SIDE_SAMPLE_FRACTIONS = [0.05, 0.15, 0.25, 0.35, 0.45, 0.55, 0.65, 0.75, 0.85, 0.95];
 const INTERIOR_SAMPLE_FRACTIONS = [0.08, 0.28, 0.5, 0.72, 0.92];
 
@@ -38,8 +40,12 @@ export function computeArea([[x0, y0], [x1, y1], [x2, y2], [x3, y3]]: Quadrilate
   return Math.abs((x2 - x0) * (y3 - y1) - (y2 - y0) * (x3 - x1)) / 2;
 }
 
-export function isInsideOutline(outline: Outline, point: GridPoint): boolean {
-  return outline.every((side) => getLineOffset(side.border.line, point) >= 0);
+/** `corners` must be convex and clockwise. */
+export function containsPoint(corners: Quadrilateral, { x, y }: GridPoint): boolean {
+  return corners.every((start, index) => {
+    const end = corners[(index + 1) % corners.length];
+    return (end[0] - start[0]) * (y - start[1]) >= (end[1] - start[1]) * (x - start[0]);
+  });
 }
 
 /** Returns evenly spaced surface colours along `side`, `offset` cells inside it (outside when negative). */

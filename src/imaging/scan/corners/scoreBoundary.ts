@@ -10,11 +10,11 @@ const CORNER_GAP = 1.5;
 
 // Weights are relative to the mean edge support of the four sides, which has the weight 1.
 const CORNER_SUPPORT_WEIGHT = 0.6;
-const OVERSHOOT_WEIGHT = 1;
-const SIZE_WEIGHT = 0.3;
+const OVERSHOOT_WEIGHT = 1.2;
+const SIZE_WEIGHT = 0.4;
 const OFF_CENTER_WEIGHT = 1.8;
 /** The score of a side that lies on the frame: less than a real edge, more than a chance alignment. */
-const FRAME_SIDE_SCORE = 0.45;
+const FRAME_SIDE_SCORE = 0.4;
 
 /** The edge of a sheet runs all the way to each corner and stops there. */
 function scoreSide({ border, start, end }: Side): number {

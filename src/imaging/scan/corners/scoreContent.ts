@@ -7,15 +7,14 @@ import { computeMean } from './computeMean';
 import { INK_TILE_SIZE_CELLS } from './findInkPoints';
 import {
   computeArea,
+  containsPoint,
   estimatePaperColor,
-  isInsideOutline,
+  MARGIN_OFFSET,
   sampleSideColors,
   type Outline,
   type Side,
 } from './outline';
 
-/** The margin and the background are read this many cells from a side. */
-const MARGIN_OFFSET = 3;
 /** Either difference from the paper's colour means another material. Lightness is lenient, for shadows. */
 const NON_PAPER_CHROMA_DISTANCE = 0.15;
 const NON_PAPER_LIGHTNESS_DROP = 0.8;
@@ -23,18 +22,20 @@ const NON_PAPER_LIGHTNESS_DROP = 0.8;
 const DISTINCT_TINT_DISTANCE = 0.08;
 /** Ink on this fraction of the tiles is enough to tell a page from a bare desk or a tray. */
 const TYPICAL_INK_DENSITY = 0.2;
+/** Damps the excluded fraction when a photo has so little ink that it may all be specks. */
+const STRAY_INK_POINT_COUNT = 10;
 /** Long edge divided by short edge: Letter is 1.29 and A4 is 1.41. */
 const MIN_PAPER_ELONGATION = 1.27;
 const MAX_PAPER_ELONGATION = 1.44;
 /** Caps the penalty for other shapes, so that a receipt or a half sheet can still win. */
-const MAX_ELONGATION_ERROR = 0.4;
+const MAX_ELONGATION_ERROR = 0.25;
 
 // Weights are on the scale of scoreBoundary.
 const NON_PAPER_MARGIN_WEIGHT = 0.9;
-const TINT_CHANGE_WEIGHT = 0.5;
+const TINT_CHANGE_WEIGHT = 0.8;
 const INK_DENSITY_WEIGHT = 0.25;
-const EXCLUDED_INK_WEIGHT = 0.7;
-const ELONGATION_WEIGHT = 0.9;
+const EXCLUDED_INK_WEIGHT = 0.5;
+const ELONGATION_WEIGHT = 0.7;
 const SKEW_WEIGHT = 0.8;
 
 function measureNonPaper(color: LogColor, paperColor: LogColor): number {
@@ -55,10 +56,10 @@ function scoreSideColors(side: Side, paperColor: LogColor, photo: PhotoAnalysis)
 }
 
 /** A page holds ink, and most of the ink in the photo. */
-function scoreInk(outline: Outline, corners: Quadrilateral, { inkPoints }: PhotoAnalysis): number {
-  const includedCount = inkPoints.filter((point) => isInsideOutline(outline, point)).length;
+function scoreInk(corners: Quadrilateral, { inkPoints }: PhotoAnalysis): number {
+  const includedCount = inkPoints.filter((point) => containsPoint(corners, point)).length;
   const density = (includedCount * INK_TILE_SIZE_CELLS ** 2) / computeArea(corners);
-  const excludedFraction = (inkPoints.length - includedCount) / (inkPoints.length + 10);
+  const excludedFraction = (inkPoints.length - includedCount) / (inkPoints.length + STRAY_INK_POINT_COUNT);
   return (
     INK_DENSITY_WEIGHT * Math.min(1, density / TYPICAL_INK_DENSITY) - EXCLUDED_INK_WEIGHT * excludedFraction
   );
@@ -77,5 +78,5 @@ function scoreShape(corners: Quadrilateral, photo: PhotoAnalysis): number {
 export function scoreContent(outline: Outline, corners: Quadrilateral, photo: PhotoAnalysis): number {
   const paperColor = estimatePaperColor(corners, photo);
   const colorScore = computeMean(outline, (side) => scoreSideColors(side, paperColor, photo));
-  return colorScore + scoreInk(outline, corners, photo) + scoreShape(corners, photo);
+  return colorScore + scoreInk(corners, photo) + scoreShape(corners, photo);
 }

@@ -70,8 +70,7 @@ function createRegion(cellIndexes: number[], surface: ColorPlanes): Region {
   return { cellIndexes, color: getMedianColor(colors), touchesFrame };
 }
 
-function findSmoothRegions(surface: ColorPlanes): Region[] {
-  const smoothCells = findSmoothCells(surface);
+function findSmoothRegions(surface: ColorPlanes, smoothCells: Uint8Array): Region[] {
   const visitedCells = new Uint8Array(smoothCells.length);
   const regions: Region[] = [];
   for (let seedIndex = 0; seedIndex < smoothCells.length; seedIndex++) {
@@ -105,20 +104,20 @@ function isPaperInOtherLight({ color, touchesFrame }: Region, paperColor: LogCol
 /** Returns 1 for each cell of `surface`, an image without ink, that shows bare paper in light or shadow. */
 export function findPaperMask(surface: ColorPlanes): Uint8Array {
   const green = surface[1];
-  const regions = findSmoothRegions(surface).sort(
+  const smoothCells = findSmoothCells(surface);
+  const regions = findSmoothRegions(surface, smoothCells).sort(
     (first, second) => rankAsPaper(second) - rankAsPaper(first),
   );
   const paperCellIndexes = regions
     .filter((region) => region === regions[0] || isPaperInOtherLight(region, regions[0].color))
     .flatMap((region) => region.cellIndexes);
 
-  // Growing only towards brighter cells covers the edge of a shadow and never descends into a picture.
+  // Growing to a region's rim and then only towards brighter cells covers the edge of a shadow, and never
+  // descends into a picture.
   const paperMask = new Uint8Array(green.values.length);
-  floodFill(
-    green,
-    paperCellIndexes,
-    paperMask,
-    (fromIndex, toIndex) => green.values[toIndex] > green.values[fromIndex],
-  );
+  floodFill(green, paperCellIndexes, paperMask, (fromIndex, toIndex) => {
+    const isRim = smoothCells[fromIndex] && !smoothCells[toIndex];
+    return green.values[toIndex] > green.values[fromIndex] * (isRim ? 1 - MAX_SMOOTH_CHANGE : 1);
+  });
   return paperMask;
 }

@@ -1,6 +1,9 @@
 import { clampValue } from '../../../domain/geometry/clampValue';
 import { createPlane, type Plane } from '../raster/plane';
 
+/** At each scale, enough for filled values to meet the known ones without a visible seam. */
+const RELAXATION_STEP_COUNT = 12;
+
 /** Fills `row` with the values of `plane`, bilinearly scaled to that length, at `heightFraction` from the top. */
 export function interpolateRow(
   { values, width, height }: Plane,
@@ -41,18 +44,33 @@ function halvePlane({ values, width, height }: Plane): Plane {
   return halved;
 }
 
-/** Replaces each 0 in `plane` by a smooth continuation of the values around it (pyramid inpainting). */
+/** Sets each of `cellIndexes` to the mean of its four neighbours: one Gauss-Seidel step. */
+function relaxCells({ values, width }: Plane, cellIndexes: number[]): void {
+  for (const index of cellIndexes) {
+    const left = index % width > 0 ? index - 1 : index;
+    const right = index % width < width - 1 ? index + 1 : index;
+    const above = index >= width ? index - width : index;
+    const below = index + width < values.length ? index + width : index;
+    values[index] = (values[left] + values[right] + values[above] + values[below]) / 4;
+  }
+}
+
+/** Replaces each 0 in `plane` by a smooth continuation of the values around it (multigrid inpainting). */
 export function fillMissingValues(plane: Plane): void {
   const { values, width, height } = plane;
   if (values.length === 1 || !values.includes(0)) return;
   const halved = halvePlane(plane);
   fillMissingValues(halved);
 
+  const missingIndexes: number[] = [];
   const row = new Float32Array(width);
   for (let y = 0; y < height; y++) {
     interpolateRow(halved, (y + 0.5) / height, row);
     for (let x = 0; x < width; x++) {
-      if (values[y * width + x] === 0) values[y * width + x] = row[x];
+      if (values[y * width + x] !== 0) continue;
+      values[y * width + x] = row[x];
+      missingIndexes.push(y * width + x);
     }
   }
+  for (let step = 0; step < RELAXATION_STEP_COUNT; step++) relaxCells(plane, missingIndexes);
 }

@@ -1,49 +1,51 @@
-import { createPlane, type Plane } from './plane';
+import type { Plane } from './plane';
 
-// The filters are separable. Each row filter transposes its result, so a second call filters the columns.
+/** Where between two values their combination lies. */
+const MAXIMUM_BIAS = 1;
+const MEAN_BIAS = 0;
+const MINIMUM_BIAS = -1;
 
-function dilateRows({ values, width, height }: Plane, radius: number): Plane {
-  const transposed = createPlane({ width: height, height: width });
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const lastIndex = y * width + Math.min(width - 1, x + radius);
-      let maximum = values[lastIndex];
-      for (let index = y * width + Math.max(0, x - radius); index < lastIndex; index++) {
-        if (values[index] > maximum) maximum = values[index];
-      }
-      transposed.values[x * height + y] = maximum;
-    }
-  }
-  return transposed;
+/** Uses no comparison, because branches on noisy pixels are mispredicted and take most of the time. */
+function combineValues(first: number, second: number, bias: number): number {
+  return (first + second + bias * Math.abs(first - second)) / 2;
 }
 
-function blurRows({ values, width, height }: Plane): Plane {
-  const transposed = createPlane({ width: height, height: width });
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const index = y * width + x;
-      const left = values[x > 0 ? index - 1 : index];
-      const right = values[x < width - 1 ? index + 1 : index];
-      transposed.values[x * height + y] = (left + 2 * values[index] + right) / 4;
-    }
+/** Combines each value of one row or column with its two neighbours, in place. */
+function filterLine(
+  values: Float32Array,
+  firstIndex: number,
+  lastIndex: number,
+  stride: number,
+  bias: number,
+): void {
+  let previousPair = values[firstIndex];
+  for (let index = firstIndex; index < lastIndex; index += stride) {
+    const nextPair = combineValues(values[index], values[index + stride], bias);
+    values[index] = combineValues(previousPair, nextPair, bias);
+    previousPair = nextPair;
   }
-  return transposed;
+  values[lastIndex] = combineValues(previousPair, values[lastIndex], bias);
 }
 
-function negatePlane(plane: Plane): Plane {
-  const negated = createPlane(plane);
-  for (let index = 0; index < plane.values.length; index++) negated.values[index] = -plane.values[index];
-  return negated;
+/** Returns a copy of `plane` after `radius` passes of a separable 3 x 3 filter. */
+function filterPlane(plane: Plane, radius: number, bias: number): Plane {
+  const { width, height } = plane;
+  const values = plane.values.slice();
+  for (let passIndex = 0; passIndex < radius; passIndex++) {
+    for (let y = 0; y < height; y++) filterLine(values, y * width, (y + 1) * width - 1, 1, bias);
+    for (let x = 0; x < width; x++) filterLine(values, x, (height - 1) * width + x, width, bias);
+  }
+  return { values, width, height };
 }
 
 /** Replaces each value by the maximum of the square within `radius` cells. */
 export function dilatePlane(plane: Plane, radius: number): Plane {
-  return dilateRows(dilateRows(plane, radius), radius);
+  return filterPlane(plane, radius, MAXIMUM_BIAS);
 }
 
 /** Replaces each value by the minimum of the square within `radius` cells. */
 export function erodePlane(plane: Plane, radius: number): Plane {
-  return negatePlane(dilatePlane(negatePlane(plane), radius));
+  return filterPlane(plane, radius, MINIMUM_BIAS);
 }
 
 /** Removes dark features up to `2 * radius` cells wide and leaves step edges where they are. */
@@ -53,5 +55,5 @@ export function closePlane(plane: Plane, radius: number): Plane {
 
 /** Applies a 3 x 3 binomial blur. */
 export function blurPlane(plane: Plane): Plane {
-  return blurRows(blurRows(plane));
+  return filterPlane(plane, 1, MEAN_BIAS);
 }
