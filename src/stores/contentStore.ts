@@ -104,6 +104,15 @@ export function createContentStore(context: DataContext): ContentStore {
       }));
     }
 
+    function handleSaveFailure(error: unknown): void {
+      const saveStatus = error instanceof StorageFullError ? 'storageFull' : 'failed';
+      if (saveStatus !== get().saveStatus) {
+        notifier.announceText(describeSaveError(error).title);
+        set({ saveStatus });
+      }
+      autosaveTimer.scheduleRetry();
+    }
+
     /** Resolves with the errors of the saves that failed. */
     async function saveChanges(): Promise<unknown[]> {
       autosaveTimer.cancelSave();
@@ -120,8 +129,7 @@ export function createContentStore(context: DataContext): ContentStore {
         }
       }
       if (errors.length > 0) {
-        set({ saveStatus: errors[0] instanceof StorageFullError ? 'storageFull' : 'failed' });
-        autosaveTimer.scheduleRetry();
+        handleSaveFailure(errors[0]);
       } else {
         set({ saveStatus: unsavedChanges.size > 0 ? 'pending' : 'saved' });
       }
