@@ -28,7 +28,9 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
+          accessible
           aria-label={rowProps.title}
+          accessibilityState={{ checked: value }}
           value={value}
           onValueChange={onValueChange}
           disabled={isDisabled}
