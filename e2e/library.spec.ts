@@ -64,14 +64,14 @@ test('a long press on a card shows its actions', async ({ page }) => {
 
 test('a swiped card is closed when the grid reuses it for another worksheet', async ({ page }) => {
   await openAllWorksheets(page);
-  await swipeLeft(getButton(page, /^Weekly Homework/));
+  await swipeLeft(getButton(page, /^The Lighthouse Keeper/));
 
-  // Renaming moves the first card of the row to Today, so the others each shift one column left.
-  await tapButton(page, 'More actions for Plant Quiz');
-  await tapButton(page, 'Rename');
-  await page.getByLabel('Title', { exact: true }).fill('Plants');
-  await tapButton(page, 'Save');
+  // Deleting the card to its left shifts the next worksheet into the swiped card's column.
+  await tapButton(page, 'More actions for Times Tables');
+  await tapButton(page, 'Delete');
+  await getButton(page, 'Cancel').waitFor();
+  await tapButton(page, 'Delete');
 
-  await expect(getButton(page, /^Plants, /)).toBeVisible();
-  await expect(getButton(page, /^Delete /)).toHaveCount(0);
+  await expect(getButton(page, /^Times Tables/)).toBeHidden();
+  await expect(getButton(page, 'Delete Spanish Nouns')).toBeHidden();
 });

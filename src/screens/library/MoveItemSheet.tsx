@@ -8,10 +8,11 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { buildCollections } from '../../domain/browsing/collections';
 import type { Folder, LibraryItem } from '../../domain/library/types';
-import { useServices, useStores } from '../../hooks/useDependencies';
+import { useStores } from '../../hooks/useDependencies';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { COLLECTION_SEPARATOR_INSET, CollectionIcon } from './folders/CollectionIcon';
 import { FolderDialog } from './modals/FolderDialog';
+import { useCloseWithToast } from './modals/useCloseWithToast';
 
 interface MoveItemSheetProps {
   item: LibraryItem;
@@ -20,7 +21,7 @@ interface MoveItemSheetProps {
 
 /** Moves `item` to Unfiled, an existing folder or a new one. It goes inside a ModalLayer. */
 export function MoveItemSheet({ item, onClose }: MoveItemSheetProps): ReactElement {
-  const { notifier } = useServices();
+  const closeWithToast = useCloseWithToast(onClose);
   const { libraryStore } = useStores();
   const folders = useStore(libraryStore, (state) => state.folders);
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
@@ -28,11 +29,12 @@ export function MoveItemSheet({ item, onClose }: MoveItemSheetProps): ReactEleme
 
   const { runAction: moveToFolder } = useSaveAction(async (folder: Folder | null) => {
     const folderId = folder?.id ?? null;
-    if (folderId !== item.folderId) {
-      await libraryStore.getState().moveItem(item.id, folderId);
-      notifier.displayToast({ kind: 'success', title: `Moved to ${(folder ?? collections.unfiled).name}` });
+    if (folderId === item.folderId) {
+      onClose();
+      return;
     }
-    onClose();
+    await libraryStore.getState().moveItem(item.id, folderId);
+    closeWithToast({ kind: 'success', title: `Moved to ${(folder ?? collections.unfiled).name}` });
   });
 
   if (isCreatingFolder) {

@@ -1,13 +1,12 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import FileDown from 'lucide-react-native/icons/file-down';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { type Collection, isFolderCollection } from '../../domain/browsing/collections';
 import { useAddPages } from '../../hooks/useAddPages';
+import { buildImportActions } from '../buildImportActions';
 import { HeaderMenu } from '../HeaderMenu';
 import { buildFolderActions } from './menuActions';
 import { useOpenModal } from './modals/modalContext';
@@ -23,13 +22,7 @@ export function AddMenu({ collection }: { collection: Collection }): ReactElemen
       variant="surface"
       actions={[
         { title: 'New worksheet', icon: Camera, systemImageName: 'camera', onSelect: takePhoto },
-        {
-          title: 'Choose photos',
-          icon: Images,
-          systemImageName: 'photo.on.rectangle',
-          onSelect: choosePhotos,
-        },
-        { title: 'Import PDF', icon: FileDown, systemImageName: 'arrow.down.doc', onSelect: importPdf },
+        ...buildImportActions({ choosePhotos, importPdf }),
         {
           title: 'New folder',
           icon: FolderPlus,

@@ -6,8 +6,9 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import type { LibraryItem } from '../../../domain/library/types';
-import { useServices, useStores } from '../../../hooks/useDependencies';
+import { useStores } from '../../../hooks/useDependencies';
 import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useCloseWithToast } from './useCloseWithToast';
 
 interface DuplicateItemSheetProps {
   item: LibraryItem;
@@ -15,15 +16,14 @@ interface DuplicateItemSheetProps {
 }
 
 export function DuplicateItemSheet({ item, onClose }: DuplicateItemSheetProps): ReactElement {
-  const { notifier } = useServices();
+  const closeWithToast = useCloseWithToast(onClose);
   const { libraryStore } = useStores();
   const [isCopyingAnswers, setIsCopyingAnswers] = useState(false);
 
   const { runAction: duplicateItem, isRunning } = useSaveAction(async (includeAnswers: boolean) => {
     setIsCopyingAnswers(includeAnswers);
     const copy = await libraryStore.getState().duplicateItem(item.id, { includeAnswers });
-    notifier.displayToast({ kind: 'success', title: 'Copy made', detail: copy.title });
-    onClose();
+    closeWithToast({ kind: 'success', title: 'Copy made', detail: copy.title });
   });
 
   return (
