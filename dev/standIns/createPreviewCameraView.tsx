@@ -1,11 +1,11 @@
 import { Asset } from 'expo-asset';
-import { Image } from 'expo-image';
 import { type ComponentType, useEffect, useImperativeHandle } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { CameraPreviewProps } from '../../src/services/camera';
 import timesTablesPhoto from '../samples/times-tables-photo.jpg';
 import waterCyclePhoto from '../samples/water-cycle-photo.jpg';
+
+const SIDE_FADE_GRADIENT = 'linear-gradient(to right, transparent, black 6%, black 94%, transparent)';
 
 function MissingCameraPreview({ onUnavailable }: CameraPreviewProps): null {
   useEffect(() => onUnavailable(), [onUnavailable]);
@@ -38,6 +38,18 @@ export function createPreviewCameraView(parameters: URLSearchParams): ComponentT
 
   return function SampleCameraPreview({ ref, onReady }) {
     useImperativeHandle(ref, () => ({ takePhoto }));
-    return <Image source={{ uri }} accessibilityLabel="" onLoad={onReady} style={StyleSheet.absoluteFill} />;
+    // In landscape the desk at the top of the photo is stretched to fill both sides.
+    return (
+      <div
+        style={{
+          display: 'flex',
+          justifyContent: 'center',
+          height: '100%',
+          background: `url("${uri}") top / 100% 1000%`,
+        }}
+      >
+        <img src={uri} alt="" onLoad={onReady} style={{ height: '100%', maskImage: SIDE_FADE_GRADIENT }} />
+      </div>
+    );
   };
 }

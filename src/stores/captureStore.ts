@@ -44,6 +44,7 @@ interface CaptureState extends CaptureDraft {
   selectPage(index: number): void;
   /** Shows the camera for a page at the end. */
   showCamera(): void;
+  dismissFailure(): void;
   retakePage(): void;
   removePage(): void;
   rotatePage(): void;
@@ -150,6 +151,8 @@ export function createCaptureStore(dependencies: Dependencies): CaptureStore {
       },
 
       showCamera: () => setState({ insertionIndex: getState().pages.length, failure: null }),
+
+      dismissFailure: () => setState({ failure: null }),
 
       retakePage() {
         const { insertionIndex, selectedIndex, removePage } = getState();

@@ -18,6 +18,14 @@ const PAGE_CORNERS: CropCorners = [
   [0.1, 0.9],
 ];
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
 async function openCapture(overrides: Partial<TestServices> = {}) {
   const app = await renderApp(overrides);
   await pressControl('button', 'New worksheet');
@@ -164,6 +172,15 @@ describe('the review', () => {
     await pressButtons('Add page', 'Take photo', 'Add page', 'Take photo', 'Remove page', 'Use');
 
     expect(libraryStore.getState().items).toMatchObject([{ pages: [{}, {}] }]);
+  });
+
+  test('returns to cropping when the notice of a skipped photo is dismissed', async () => {
+    const { services } = await openReview();
+    services.photoPicker.selectedUris = [await writeTemporaryFile(services.fileStorage, '')];
+
+    await pressButtons('Add page', 'Choose photo', 'OK');
+
+    expect(screen.getByRole('button', { name: 'Whole photo' })).toBeEnabled();
   });
 
   test('keeps several pages when the user declines to discard them', async () => {

@@ -11,6 +11,11 @@ interface FittedFrameProps {
   renderContent: (fittedSize: Size) => ReactNode;
 }
 
+/** With even sides, content that is turned about its centre stays on whole pixels and shows no seam. */
+function roundToEven(length: number): number {
+  return Math.max(2, 2 * Math.round(length / 2));
+}
+
 /** Fills its parent and centres content that is as large as fits. */
 export function FittedFrame({ contentSize, margin, renderContent }: FittedFrameProps): ReactElement {
   const [frameSize, setFrameSize] = useState<Size>({ width: 0, height: 0 });
@@ -24,7 +29,7 @@ export function FittedFrame({ contentSize, margin, renderContent }: FittedFrameP
       onLayout={(event) => setFrameSize(event.nativeEvent.layout)}
       style={[styles.frame, frameSize.width === 0 && styles.unmeasured]}
     >
-      {renderContent(fittedSize)}
+      {renderContent({ width: roundToEven(fittedSize.width), height: roundToEven(fittedSize.height) })}
     </View>
   );
 }

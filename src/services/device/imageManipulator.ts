@@ -47,7 +47,7 @@ function buildContext(image: ImageRef, transform: ImageTransform): ManipulatorCo
 
 async function transformImage(sourceUri: string, transform: ImageTransform): Promise<ImageFile> {
   const format = transform.format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  // The decoded image's size is upright for every format, which the size in a HEIC header is not.
+  // The first rendering only decodes, which gives the upright size that the steps are computed from.
   const { uri, width, height } = await readRenderedImage(
     ExpoImageManipulator.manipulate(sourceUri),
     (source) =>

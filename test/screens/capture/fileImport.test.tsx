@@ -84,6 +84,15 @@ describe('files from another app', () => {
     expect(screen.getAllByRole('tab', { name: 'Read', includeHiddenElements: true })).toHaveLength(1);
   });
 
+  test('an empty file with the name of a PDF gets the message for a PDF', async () => {
+    const { services } = await renderApp();
+    const file = await writeNamedFile(services, 'Fractions.PDF', '');
+
+    await act(async () => services.shareReceiver.shareFiles([file]));
+
+    expect(await screen.findByText("This file isn't a PDF")).toBeOnTheScreen();
+  });
+
   test('images that launched the app open together in the review', async () => {
     const services = createTestServices();
     services.shareReceiver.shareFiles(

@@ -19,6 +19,8 @@ import { PdfPageOption } from './PdfPageOption';
 
 /** Wide enough to tell similar worksheets apart by their headings. */
 const TARGET_COLUMN_WIDTH = 190;
+/** Keeps a whole row of pages in view on a phone in landscape. */
+const MAX_COLUMN_WIDTH_TO_WINDOW_HEIGHT = 0.28;
 
 interface PdfPagePickerProps {
   fileName: string;
@@ -37,8 +39,10 @@ export function PdfPagePicker({ fileName, failure }: PdfPagePickerProps): ReactE
   const pageNumbers = useMemo(() => listPageNumbers(pageCount), [pageCount]);
   const selectedCount = selectedPageNumbers.length;
 
-  const gridWidth = useWindowDimensions().width - insets.left - insets.right - 2 * SPACING.sm;
-  const columnCount = Math.max(2, Math.round(gridWidth / TARGET_COLUMN_WIDTH));
+  const { width, height } = useWindowDimensions();
+  const targetColumnWidth = Math.min(TARGET_COLUMN_WIDTH, height * MAX_COLUMN_WIDTH_TO_WINDOW_HEIGHT);
+  const gridWidth = width - insets.left - insets.right - 2 * SPACING.sm;
+  const columnCount = Math.max(2, Math.round(gridWidth / targetColumnWidth));
 
   return (
     <>

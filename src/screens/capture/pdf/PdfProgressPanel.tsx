@@ -27,7 +27,7 @@ export function PdfProgressPanel({ fileName, progress, onCancel }: PdfProgressPa
   // Once every page is rendered they are being saved, which cannot be stopped.
   const isSaving = completedCount === totalCount;
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.centered, styles.content]}>
       <View style={[styles.centered, PAGE_BOUNDS]}>
         <View
           style={[
@@ -71,8 +71,6 @@ export function PdfProgressPanel({ fileName, progress, onCancel }: PdfProgressPa
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.md,
     padding: SPACING.lg,
   },

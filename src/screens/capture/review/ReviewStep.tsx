@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { InlineNotice } from '../../../components/InlineNotice';
@@ -27,9 +28,8 @@ interface ReviewStepProps {
 
 export function ReviewStep({ onUse, onClose }: ReviewStepProps): ReactElement {
   const isLandscape = useIsLandscape();
-  const { pages, selectedIndex, progress, failure, selectPage, adjustPage, removePage } = useStore(
-    useStores().captureStore,
-  );
+  const { pages, selectedIndex, progress, failure, selectPage, adjustPage, removePage, dismissFailure } =
+    useStore(useStores().captureStore);
   const page = pages[selectedIndex];
   // With no outline to check, the review opens on the finished page.
   const [isCropping, setIsCropping] = useState(pages.some(({ detectedCorners }) => detectedCorners !== null));
@@ -42,6 +42,16 @@ export function ReviewStep({ onUse, onClose }: ReviewStepProps): ReactElement {
   function renderStatus(): ReactElement {
     if (progress) {
       return <ImportProgress activity="Saving page" {...progress} />;
+    }
+    if (failure) {
+      return (
+        <>
+          <View style={styles.fill}>
+            <InlineNotice tone="warning" {...failure} />
+          </View>
+          <ActionButton label="OK" variant="neutral" shape="pill" onPress={dismissFailure} />
+        </>
+      );
     }
     if (isCropping) {
       return <CropHint page={page} onCornersChange={handleCornersChange} />;
@@ -93,10 +103,7 @@ export function ReviewStep({ onUse, onClose }: ReviewStepProps): ReactElement {
           ) : (
             <AdjustedPagePreview page={page} />
           )}
-          <View style={styles.footer}>
-            {failure && <InlineNotice tone="warning" {...failure} />}
-            <View style={styles.status}>{renderStatus()}</View>
-          </View>
+          <View style={styles.status}>{renderStatus()}</View>
         </View>
       </View>
     </CaptureLayout>
@@ -107,18 +114,15 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', paddingBottom: 12 },
   inert: { pointerEvents: 'none' },
-  footer: {
+  status: {
     width: '100%',
     maxWidth: 520,
     alignSelf: 'center',
-    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-  },
-  status: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
   },
 });
