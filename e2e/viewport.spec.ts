@@ -4,6 +4,7 @@ import { TABLET_PORTRAIT } from './support/baseConfig';
 import { getStrokes, openUnansweredWorksheet, waitForPageBox } from './support/editorPage';
 import { getButton, tapButton } from './support/navigation';
 import { test } from './support/previewTest';
+import { trackReactCommits } from './support/reactCommits';
 import {
   dispatchTouch,
   dragFingers,
@@ -111,22 +112,6 @@ for (const modeName of ['Text', 'Draw'] as const) {
 }
 
 test.describe('a moving finger causes no React commit', () => {
-  function getCommitCount(page: Page) {
-    return page.evaluate(() => performance.getEntriesByName('react-commit').length);
-  }
-
-  test.beforeEach(({ page }) =>
-    page.addInitScript(() => {
-      const devToolsHook = {
-        supportsFiber: true,
-        renderers: new Map(),
-        inject: () => 1,
-        onCommitFiberRoot: () => performance.mark('react-commit'),
-      };
-      Object.assign(window, { __REACT_DEVTOOLS_GLOBAL_HOOK__: devToolsHook });
-    }),
-  );
-
   for (const [gestureName, modeName, directions] of [
     ['drawing', 'Draw', [-1]],
     ['panning', 'Read', [-1]],
@@ -135,16 +120,17 @@ test.describe('a moving finger causes no React commit', () => {
     test(`while ${gestureName}`, async ({ page }) => {
       const getFingers = (offset: number) =>
         directions.map((direction) => ({ x: 500, y: 450 + direction * offset }));
+      const getCommitCount = await trackReactCommits(page);
       await openUnansweredWorksheet(page, modeName);
       await dispatchTouch(page, 'touchStart', getFingers(40));
-      const initialCommitCount = await getCommitCount(page);
+      const initialCommitCount = await getCommitCount();
 
       for (let offset = 60; offset <= 240; offset += 20) {
         await dispatchTouch(page, 'touchMove', getFingers(offset));
       }
 
       expect(initialCommitCount).toBeGreaterThan(0);
-      expect(await getCommitCount(page)).toBe(initialCommitCount);
+      expect(await getCommitCount()).toBe(initialCommitCount);
     });
   }
 });

@@ -23,10 +23,10 @@ test('curves between the midpoints of short segments', () => {
   expect(
     buildStrokePath([
       [0, 0],
-      [10, 0],
-      [10, 10],
+      [4, 0],
+      [4, 4],
     ]),
-  ).toBe('M0 0L5 0Q10 0 10 5L10 10');
+  ).toBe('M0 0L2 0Q4 0 4 2L4 4');
 });
 
 test('starts at the first point and ends at the last', () => {

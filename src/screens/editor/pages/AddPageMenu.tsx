@@ -1,6 +1,4 @@
 import Camera from 'lucide-react-native/icons/camera';
-import FileDown from 'lucide-react-native/icons/file-down';
-import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +8,7 @@ import { useAddPages } from '../../../hooks/useAddPages';
 import { useDeviceViews } from '../../../hooks/useDependencies';
 import { ICON_SIZE, MAX_TOOLBAR_FONT_SCALE, RADIUS, SPACING } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
+import { buildImportActions } from '../../buildImportActions';
 import { THUMBNAIL_INSET, THUMBNAIL_SIZE } from './PageThumbnail';
 import { CELL_WIDTH } from './ReorderableCell';
 
@@ -23,13 +22,7 @@ export function AddPageMenu({ itemId }: { itemId: string }): ReactElement {
       label="Add page"
       actions={[
         { title: 'Use camera', icon: Camera, systemImageName: 'camera', onSelect: takePhoto },
-        {
-          title: 'Choose photos',
-          icon: Images,
-          systemImageName: 'photo.on.rectangle',
-          onSelect: choosePhotos,
-        },
-        { title: 'Import PDF', icon: FileDown, systemImageName: 'arrow.down.doc', onSelect: importPdf },
+        ...buildImportActions({ choosePhotos, importPdf }),
       ]}
     >
       <View style={styles.cell}>

@@ -13,11 +13,14 @@ import { useViewport } from './viewportContext';
 /** A line of lowercase letters is about half as tall as its font size. */
 const MAX_FONT_SIZE_TO_LINE_RATIO = 2;
 
-/** Returns the font size, in image pixels, at which the words of `line` are as wide as their print. */
+/** The printed font has other proportions than Inter, so words at their full width could touch. */
+const WIDTH_FRACTION = 0.94;
+
+/** Returns the font size, in image pixels, at which the words of `line` fit their printed width. */
 function estimateFontSize(line: ParagraphLine): number {
   const printedWidth = line.words.reduce((width, word) => width + word.w, 0);
   const widthInEms = measureText(line.words.map((word) => word.text).join(''));
-  return clampValue(printedWidth / widthInEms, 1, line.h * MAX_FONT_SIZE_TO_LINE_RATIO);
+  return clampValue((printedWidth * WIDTH_FRACTION) / widthInEms, 1, line.h * MAX_FONT_SIZE_TO_LINE_RATIO);
 }
 
 /** Shows the questions in their printed positions when the picture of the page is missing. */
