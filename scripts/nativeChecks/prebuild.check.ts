@@ -55,6 +55,13 @@ test('the iOS app targets iPhone and iPad', () => {
   assert.equal(readInfoPlist()['UISupportedInterfaceOrientations~ipad'].length, 4);
 });
 
+test('the iOS app uses the scene life cycle, which the iOS 27 SDK requires at launch', () => {
+  const { UISceneConfigurations } = readInfoPlist().UIApplicationSceneManifest;
+  const [sceneConfiguration] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(sceneConfiguration.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  assert.match(readProjectFile('ios/Sheetlark/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+});
+
 test('the iOS app explains the camera and does not ask for the microphone', () => {
   const infoPlist = readInfoPlist();
   assert.match(infoPlist.NSCameraUsageDescription, /photo of your worksheet/);
