@@ -12,6 +12,7 @@ import { useStore } from 'zustand';
 import { ActionButton } from '../../../components/ActionButton';
 import { BarSeparator, FloatingBar } from '../../../components/FloatingBar';
 import { IconButton } from '../../../components/IconButton';
+import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useStores } from '../../../hooks/useDependencies';
 import { SpeechOptions } from './SpeechOptions';
 import { SpeechRateButton } from './SpeechRateButton';
@@ -33,6 +34,7 @@ export function PlaybackBar({ onOpenLargeText }: { onOpenLargeText?: () => void 
   const { paragraphs, currentIndex } = useParagraphPosition();
   const hasRoomForLabel = useWindowDimensions().width >= MIN_LABELED_WINDOW_WIDTH;
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  useBackHandler(areOptionsOpen, () => setAreOptionsOpen(false));
 
   function speakParagraph(index: number): void {
     speakSelection({ paragraphId: paragraphs[index].id });
