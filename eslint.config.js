@@ -30,7 +30,7 @@ const ALLOWED_IMPORTS = {
   domain: [],
   imaging: ['domain'],
   theme: ['domain'],
-  services: ['domain', 'imaging', 'theme'],
+  services: ['domain', 'imaging', 'theme', 'components/displayToast.ts'],
   persistence: ['domain', 'services'],
   stores: ['domain', 'services', 'persistence'],
   components: ['domain', 'services', 'theme'],

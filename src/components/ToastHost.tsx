@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -12,6 +12,7 @@ import { ICON_SIZE, RADIUS, SHADOW, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/paletteContext';
 import { TONE_COLORS } from '../theme/tones';
 import { AppText } from './AppText';
+import { restoreVisibleToast } from './displayToast';
 
 /** Keeps a toast below the header, whose buttons stay usable. */
 const HEADER_CLEARANCE = 68;
@@ -28,15 +29,6 @@ interface ToastCardProps {
 function ToastCard({ kind, toast }: ToastCardProps): ReactElement | null {
   const palette = usePalette();
   const Icon = TOAST_ICONS[kind];
-
-  // A toast inside a modal would close with it, so it moves to the host below.
-  const handleUnmount = useEffectEvent(() => {
-    if (toast.isVisible) {
-      Toast.show({ type: kind, text1: toast.text1, text2: toast.text2 });
-    }
-  });
-  useEffect(() => () => handleUnmount(), []);
-
   // The library keeps a hidden toast mounted off screen, where a screen reader would still reach it.
   if (!toast.isVisible) {
     return null;
@@ -68,6 +60,7 @@ const TOAST_CONFIG: ToastConfig = {
 /** Draws the Notifier's toasts. The most recently mounted host receives them. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  useEffect(() => restoreVisibleToast, []);
   return (
     <Toast
       config={TOAST_CONFIG}

@@ -47,7 +47,7 @@ export const DARK_PALETTE: ColorPalette = {
 };
 
 /** Sheets and dialogs are one step lighter than the black screen behind them. */
-export const ELEVATED_DARK_PALETTE: ColorPalette = {
+const ELEVATED_DARK_PALETTE: ColorPalette = {
   ...DARK_PALETTE,
   screenBackground: '#1C1C1E',
   surface: '#2C2C2E',

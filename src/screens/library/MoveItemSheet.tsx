@@ -8,11 +8,10 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { buildCollections } from '../../domain/browsing/collections';
 import type { Folder, LibraryItem } from '../../domain/library/types';
-import { useStores } from '../../hooks/useDependencies';
+import { useServices, useStores } from '../../hooks/useDependencies';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { COLLECTION_SEPARATOR_INSET, CollectionIcon } from './folders/CollectionIcon';
 import { FolderDialog } from './modals/FolderDialog';
-import { useCloseWithToast } from './modals/useCloseWithToast';
 
 interface MoveItemSheetProps {
   item: LibraryItem;
@@ -21,7 +20,7 @@ interface MoveItemSheetProps {
 
 /** Moves `item` to Unfiled, an existing folder or a new one. It goes inside a ModalLayer. */
 export function MoveItemSheet({ item, onClose }: MoveItemSheetProps): ReactElement {
-  const closeWithToast = useCloseWithToast(onClose);
+  const { notifier } = useServices();
   const { libraryStore } = useStores();
   const folders = useStore(libraryStore, (state) => state.folders);
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
@@ -34,7 +33,8 @@ export function MoveItemSheet({ item, onClose }: MoveItemSheetProps): ReactEleme
       return;
     }
     await libraryStore.getState().moveItem(item.id, folderId);
-    closeWithToast({ kind: 'success', title: `Moved to ${(folder ?? collections.unfiled).name}` });
+    notifier.displayToast({ kind: 'success', title: `Moved to ${(folder ?? collections.unfiled).name}` });
+    onClose();
   });
 
   if (isCreatingFolder) {

@@ -6,9 +6,8 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import type { LibraryItem } from '../../../domain/library/types';
-import { useStores } from '../../../hooks/useDependencies';
+import { useServices, useStores } from '../../../hooks/useDependencies';
 import { useSaveAction } from '../../../hooks/useSaveAction';
-import { useCloseWithToast } from './useCloseWithToast';
 
 interface DuplicateItemSheetProps {
   item: LibraryItem;
@@ -16,14 +15,15 @@ interface DuplicateItemSheetProps {
 }
 
 export function DuplicateItemSheet({ item, onClose }: DuplicateItemSheetProps): ReactElement {
-  const closeWithToast = useCloseWithToast(onClose);
+  const { notifier } = useServices();
   const { libraryStore } = useStores();
   const [isCopyingAnswers, setIsCopyingAnswers] = useState(false);
 
   const { runAction: duplicateItem, isRunning } = useSaveAction(async (includeAnswers: boolean) => {
     setIsCopyingAnswers(includeAnswers);
     const copy = await libraryStore.getState().duplicateItem(item.id, { includeAnswers });
-    closeWithToast({ kind: 'success', title: 'Copy made', detail: copy.title });
+    notifier.displayToast({ kind: 'success', title: 'Copy made', detail: copy.title });
+    onClose();
   });
 
   return (
