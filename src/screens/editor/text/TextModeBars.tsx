@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-nat
 
 import { ActionButton } from '../../../components/ActionButton';
 import { BarSeparator, FloatingBar } from '../../../components/FloatingBar';
+import { useBackHandler } from '../../../hooks/useBackHandler';
 import { MAX_TOOLBAR_FONT_SCALE, SPACING } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
 import { useIsWideWindow } from '../../../theme/useIsWideWindow';
@@ -67,6 +68,8 @@ function NarrowWindowBars(): ReactElement {
 export function TextModeBars(): ReactElement {
   const isWideWindow = useIsWideWindow();
   const hasSelection = useTextEditing((state) => state.position !== null);
+  const clearSelection = useTextEditing((state) => state.clearSelection);
+  useBackHandler(hasSelection, clearSelection);
   if (!hasSelection) {
     return (
       <View pointerEvents="box-none" style={styles.floatingArea}>
