@@ -1,7 +1,6 @@
 import { clampValue } from '../../../domain/geometry/clampValue';
 import { expandRect, getRectCenter } from '../../../domain/geometry/rects';
 import type { ImagePoint } from '../../../domain/geometry/types';
-import { BACKGROUND_BLOCK_SIZE } from '../ink/estimateBackground';
 import { deskewRect } from '../ink/skew';
 import type { PageLayout } from '../layout/analyzePage';
 import type { Enclosure } from './findEnclosures';
@@ -11,8 +10,8 @@ const MAX_SHADED_BRIGHTNESS = 0.84;
 
 function readBackgroundLevel([x, y]: ImagePoint, { background, mask, skewSlope }: PageLayout): number {
   const position = deskewRect({ x, y, w: 0, h: 0 }, mask, -skewSlope);
-  const column = clampValue(Math.floor(position.x / BACKGROUND_BLOCK_SIZE), 0, background.width - 1);
-  const row = clampValue(Math.floor(position.y / BACKGROUND_BLOCK_SIZE), 0, background.height - 1);
+  const column = clampValue(Math.floor(position.x / background.blockSize), 0, background.width - 1);
+  const row = clampValue(Math.floor(position.y / background.blockSize), 0, background.height - 1);
   return background.values[row * background.width + column];
 }
 

@@ -1,6 +1,5 @@
-import type { Plane } from '../../scan/raster/plane';
 import { computeQuantile } from '../computeQuantile';
-import { BACKGROUND_BLOCK_SIZE } from './estimateBackground';
+import type { Background } from './estimateBackground';
 import type { GrayImage } from './grayImage';
 import { CORE_INK, FAINT_INK, type InkMask } from './inkMask';
 
@@ -83,30 +82,32 @@ function classifyPixel(image: GrayImage, index: number, limits: InkLimits): numb
   return lineLevel < limits.paleLine ? FAINT_INK : 0;
 }
 
-function classifyRow(image: GrayImage, y: number, limitsByBlock: InkLimits[], output: Uint8Array): void {
+function classifyBlock(
+  image: GrayImage,
+  firstIndex: number,
+  blockSize: number,
+  limits: InkLimits,
+  output: Uint8Array,
+): void {
   const { data, width } = image;
-  for (let column = 0; column < limitsByBlock.length; column++) {
-    const limits = limitsByBlock[column];
-    const startIndex = y * width + column * BACKGROUND_BLOCK_SIZE;
-    const endIndex = startIndex + BACKGROUND_BLOCK_SIZE;
-    for (let index = startIndex; index < endIndex; index++) {
-      if (limits.isSolid) output[index] = CORE_INK;
-      else if (data[index] < limits.paleLine) output[index] = classifyPixel(image, index, limits);
+  const { isSolid, paleLine } = limits;
+  for (let rowStart = firstIndex; rowStart < firstIndex + blockSize * width; rowStart += width) {
+    for (let index = rowStart; index < rowStart + blockSize; index++) {
+      if (data[index] < paleLine) output[index] = classifyPixel(image, index, limits);
     }
+    if (isSolid) output.fill(CORE_INK, rowStart, rowStart + blockSize);
   }
 }
 
 /** Classifies each pixel of `image` by its contrast with `background`. The first and last rows stay paper. */
-export function buildInkMask(image: GrayImage, background: Plane): InkMask {
+export function buildInkMask(image: GrayImage, background: Background): InkMask {
+  const { values, width, height, blockSize } = background;
   const limitsByLevel = buildInkLimits(image);
   const data = new Uint8Array(image.data.length);
-  for (let row = 1; row < background.height - 1; row++) {
-    const limitsByBlock: InkLimits[] = [];
-    for (let column = 0; column < background.width; column++) {
-      limitsByBlock.push(limitsByLevel[background.values[row * background.width + column]]);
-    }
-    for (let y = row * BACKGROUND_BLOCK_SIZE; y < (row + 1) * BACKGROUND_BLOCK_SIZE; y++) {
-      classifyRow(image, y, limitsByBlock, data);
+  for (let row = 1; row < height - 1; row++) {
+    for (let column = 0; column < width; column++) {
+      const limits = limitsByLevel[values[row * width + column]];
+      classifyBlock(image, (row * image.width + column) * blockSize, blockSize, limits, data);
     }
   }
   return { data, width: image.width, height: image.height };

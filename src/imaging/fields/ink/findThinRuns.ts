@@ -15,5 +15,5 @@ function isThinAt({ data, width }: InkMask, index: number, maxThickness: number)
 
 /** Returns the parts of `runs` where the ink is at most `maxThickness` pixels tall. */
 export function findThinRuns(runs: PixelRun[], mask: InkMask, maxThickness: number): PixelRun[] {
-  return filterRunPixels(runs, mask, (index) => isThinAt(mask, index, maxThickness));
+  return filterRunPixels(runs, mask, (_, index) => isThinAt(mask, index, maxThickness));
 }

@@ -7,10 +7,11 @@ export interface GrayImage {
 }
 
 export function convertToGray({ data, width, height }: PixelImage): GrayImage {
-  const pixels = new DataView(data.buffer, data.byteOffset);
+  // One read per pixel. Every supported platform is little-endian, so red is the lowest byte.
+  const pixels = new Int32Array(data.buffer, data.byteOffset, width * height);
   const output = new Uint8Array(width * height);
   for (let index = 0; index < output.length; index++) {
-    const pixel = pixels.getInt32(4 * index, true);
+    const pixel = pixels[index];
     output[index] = (77 * (pixel & 0xff) + 150 * ((pixel >> 8) & 0xff) + 29 * ((pixel >> 16) & 0xff)) >> 8;
   }
   return { data: output, width, height };

@@ -12,6 +12,10 @@ export interface InkMask {
   height: number;
 }
 
+export function isCoreInk(mask: InkMask, index: number): boolean {
+  return mask.data[index] === CORE_INK;
+}
+
 /** Returns the number of core pixels in column `x` from row `top` up to but excluding row `bottom`. */
 export function countColumnPixels(
   { data, width, height }: InkMask,

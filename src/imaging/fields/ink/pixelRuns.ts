@@ -8,22 +8,23 @@ export interface PixelRun {
 }
 
 /** Returns the runs of faint and core ink, in row-major order. */
-export function findInkRuns({ data, width, height }: InkMask): PixelRun[] {
+export function findInkRuns({ data, width }: InkMask): PixelRun[] {
   // Most of a page is paper, which this view skips four pixels at a time.
-  const quads = new Uint32Array(data.buffer, 0, data.length >> 2);
+  const quads = new Int32Array(data.buffer, 0, data.length >> 2);
   const runs: PixelRun[] = [];
-  for (let y = 0; y < height; y++) {
-    const rowStart = y * width;
-    const rowEnd = rowStart + width;
-    for (let index = rowStart; index < rowEnd; index++) {
-      if (quads[index >> 2] === 0) {
-        index |= 3;
-      } else if (data[index] !== 0) {
-        const startX = index - rowStart;
-        while (index < rowEnd && data[index] !== 0) index++;
-        runs.push({ y, startX, endX: index - rowStart });
-      }
+  let index = 0;
+  while (index < data.length) {
+    let quadIndex = index >> 2;
+    while (quadIndex < quads.length && quads[quadIndex] === 0) quadIndex++;
+    index = Math.max(index, quadIndex << 2);
+    if (index === data.length || data[index] === 0) {
+      index++;
+      continue;
     }
+    const startX = index % width;
+    const rowStart = index - startX;
+    while (index < rowStart + width && data[index] !== 0) index++;
+    runs.push({ y: rowStart / width, startX, endX: index - rowStart });
   }
   return runs;
 }
@@ -32,13 +33,13 @@ export function findInkRuns({ data, width, height }: InkMask): PixelRun[] {
 export function filterRunPixels(
   runs: PixelRun[],
   mask: InkMask,
-  isIncluded: (index: number) => boolean,
+  isIncluded: (mask: InkMask, index: number) => boolean,
 ): PixelRun[] {
   const filteredRuns: PixelRun[] = [];
   for (const { y, startX, endX } of runs) {
     for (let x = startX; x < endX; x++) {
       const partStartX = x;
-      while (x < endX && isIncluded(y * mask.width + x)) x++;
+      while (x < endX && isIncluded(mask, y * mask.width + x)) x++;
       if (x > partStartX) filteredRuns.push({ y, startX: partStartX, endX: x });
     }
   }

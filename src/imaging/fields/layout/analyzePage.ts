@@ -2,12 +2,11 @@ import { clampValue } from '../../../domain/geometry/clampValue';
 import type { ImageRect } from '../../../domain/geometry/types';
 import type { RecognizedWord } from '../../../domain/recognition/types';
 import type { PixelImage } from '../../pixelImage';
-import type { Plane } from '../../scan/raster/plane';
 import { buildInkMask } from '../ink/buildInkMask';
-import { estimateBackground } from '../ink/estimateBackground';
+import { type Background, estimateBackground } from '../ink/estimateBackground';
 import { findComponents, type PixelComponent } from '../ink/findComponents';
 import { averageBlocks, convertToGray } from '../ink/grayImage';
-import { CORE_INK, type InkMask } from '../ink/inkMask';
+import { type InkMask, isCoreInk } from '../ink/inkMask';
 import { filterRunPixels, findInkRuns, type PixelRun } from '../ink/pixelRuns';
 import { deskewMask, deskewRect, estimateSkewSlope } from '../ink/skew';
 import { estimateTextHeight } from './estimateTextHeight';
@@ -30,8 +29,8 @@ export interface PageLayout {
   words: RecognizedWord[];
   /** The height of a capital letter of the body text. The detectors' lengths are multiples of it. */
   textHeight: number;
-  /** The result of `estimateBackground`, which is not deskewed. */
-  background: Plane;
+  /** Not deskewed. */
+  background: Background;
   reductionFactor: number;
   skewSlope: number;
 }
@@ -49,7 +48,7 @@ export function analyzePage(image: PixelImage, words: RecognizedWord[]): PageLay
   const skewSlope = estimateSkewSlope(skewedMask, skewedRuns);
   const mask = deskewMask(skewedMask, skewedRuns, skewSlope);
   const inkRuns = mask === skewedMask ? skewedRuns : findInkRuns(mask);
-  const coreRuns = filterRunPixels(inkRuns, mask, (index) => mask.data[index] === CORE_INK);
+  const coreRuns = filterRunPixels(inkRuns, mask, isCoreInk);
   const marks = findComponents(coreRuns, 8);
   const textHeight = estimateTextHeight(marks, mask);
   const glyphs = selectGlyphs(marks, textHeight);
