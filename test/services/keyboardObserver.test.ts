@@ -27,3 +27,20 @@ test('notifies a listener when the keyboard is about to hide', () => {
 
   expect(observedHeights).toEqual([0]);
 });
+
+test('reports a height of 0 for a keyboard that hides without a keyboardWillHide event', () => {
+  const keyboardObserver = createDeviceKeyboardObserver();
+  emitKeyboardEvent('keyboardWillShow', 336);
+
+  emitKeyboardEvent('keyboardDidHide', 0);
+
+  expect(keyboardObserver.getHeight()).toBe(0);
+});
+
+test('reports the height of a keyboard that shows without a keyboardWillShow event', () => {
+  const keyboardObserver = createDeviceKeyboardObserver();
+
+  emitKeyboardEvent('keyboardDidShow', 336);
+
+  expect(keyboardObserver.getHeight()).toBe(336);
+});
