@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { ColorToken } from '../theme/palette';
 import { usePalette } from '../theme/paletteContext';
@@ -13,5 +13,10 @@ interface SpinnerProps {
 
 export function Spinner({ label, color = 'tint', size = 'small' }: SpinnerProps): ReactElement {
   const palette = usePalette();
-  return <ActivityIndicator aria-label={label} aria-hidden={!label} color={palette[color]} size={size} />;
+  // ActivityIndicator does not convert `aria-*` props for its native view.
+  return (
+    <View aria-hidden={!label}>
+      <ActivityIndicator accessible accessibilityLabel={label} color={palette[color]} size={size} />
+    </View>
+  );
 }

@@ -29,7 +29,8 @@ export function SwitchRow({
       trailing={
         <Switch
           accessible
-          aria-label={rowProps.title}
+          // Switch does not convert `aria-label` for its native view.
+          accessibilityLabel={rowProps.title}
           accessibilityState={{ checked: value }}
           value={value}
           onValueChange={onValueChange}
