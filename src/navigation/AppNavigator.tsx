@@ -24,13 +24,13 @@ export const AppNavigator = memo(function AppNavigator(): ReactElement {
     dark: palette === DARK_PALETTE,
     colors: { ...DefaultTheme.colors, background: palette.screenBackground },
   };
-  // freezeOnBlur keeps each autosave from rendering the grids behind the Editor.
   // The back swipe is off where a drag from the edge draws a stroke or moves a crop corner.
+  // From iOS 26 it can start anywhere on a screen, so Preferences limits it to the edge for its slider.
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false, title: 'Sheetlark' }}>
-        <Stack.Screen name="Library" component={LibraryScreen} options={{ freezeOnBlur: true }} />
-        <Stack.Screen name="Folder" component={FolderScreen} options={{ freezeOnBlur: true }} />
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Folder" component={FolderScreen} />
         <Stack.Screen
           name="Capture"
           component={CaptureScreen}
@@ -38,7 +38,11 @@ export const AppNavigator = memo(function AppNavigator(): ReactElement {
         />
         <Stack.Screen name="PdfImport" component={PdfImportScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
-        <Stack.Screen name="Preferences" component={PreferencesScreen} />
+        <Stack.Screen
+          name="Preferences"
+          component={PreferencesScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="StorageUsage" component={StorageUsageScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="AppInfo" component={AppInfoScreen} />
