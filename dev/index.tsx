@@ -9,10 +9,12 @@ import { seedLibrary } from './sampleLibrary/seedLibrary';
 import { emulateNativePresses } from './standIns/emulateNativePresses';
 import { preventBrowserFling } from './standIns/preventBrowserFling';
 import { enableStorageFault } from './standIns/storageFault';
+import { stubBackHandler } from './standIns/stubBackHandler';
 
 async function main(): Promise<void> {
   emulateNativePresses();
   preventBrowserFling();
+  stubBackHandler();
   const parameters = new URLSearchParams(window.location.search);
   const { services, deviceViews } = await createPreviewServices(parameters);
   await seedLibrary(parameters.get('library'), services);

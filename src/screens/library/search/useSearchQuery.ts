@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
+
+import { useBackHandler } from '../../../hooks/useBackHandler';
 
 export interface SearchQuery {
   query: string;
@@ -12,17 +12,6 @@ export interface SearchQuery {
 export function useSearchQuery(): SearchQuery {
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSearching) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setQuery('');
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSearching]),
-  );
+  useBackHandler(isSearching, () => setQuery(''));
   return { query, isSearching, setQuery };
 }
