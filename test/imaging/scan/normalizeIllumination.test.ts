@@ -8,6 +8,7 @@ import {
   PHOTO_SIZE,
   readColor,
   scaleColor,
+  WOOD_COLOR,
   type Color,
 } from './createPagePhoto';
 
@@ -78,6 +79,17 @@ describe('on a page with a hard shadow', () => {
       expect(Math.hypot(red - 60, green - 120, blue - 200)).toBeLessThan(40);
     });
   });
+});
+
+test('removes a shadow that a sliver of desk separates from the frame', () => {
+  const photo = paintPhoto((x, y) => {
+    const distanceToFrame = Math.min(x, y, PAGE_SIZE.width - x, PAGE_SIZE.height - y);
+    return distanceToFrame < 6 ? WOOD_COLOR : getLitColor(x, y);
+  }, PAGE_SIZE);
+
+  const page = normalizeIllumination(photo);
+
+  expect(Math.min(...readColor(page, SHADOW_X, BLANK_Y))).toBeGreaterThan(245);
 });
 
 test('returns a digital page itself', () => {

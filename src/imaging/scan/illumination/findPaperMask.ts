@@ -11,6 +11,8 @@ const MAX_SHADOW_CHROMA_DISTANCE = 0.35;
 /** The tint of a shadow grows with its depth. A tint without that depth is pastel print. */
 const BASE_CHROMA_TOLERANCE = 0.08;
 const CHROMA_TOLERANCE_PER_LIGHTNESS = 0.6;
+/** A sliver of desk, up to about 5 mm wide, may lie between a shadow and the frame. */
+const MAX_FRAME_GAP_CELLS = 10;
 const COLOR_SAMPLE_COUNT = 200;
 
 interface Region {
@@ -63,10 +65,11 @@ function createRegion(cellIndexes: number[], surface: ColorPlanes): Region {
   const colors = Array.from({ length: COLOR_SAMPLE_COUNT }, (_, sampleIndex) =>
     readLogColor(surface, cellIndexes[Math.floor((sampleIndex * cellIndexes.length) / COLOR_SAMPLE_COUNT)]),
   );
-  const touchesFrame = cellIndexes.some(
-    (index) =>
-      index < width || index >= (height - 1) * width || index % width === 0 || index % width === width - 1,
-  );
+  const touchesFrame = cellIndexes.some((index) => {
+    const x = index % width;
+    const y = Math.floor(index / width);
+    return Math.min(x, y, width - 1 - x, height - 1 - y) <= MAX_FRAME_GAP_CELLS;
+  });
   return { cellIndexes, color: getMedianColor(colors), touchesFrame };
 }
 

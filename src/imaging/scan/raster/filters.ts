@@ -18,13 +18,16 @@ function filterLine(
   stride: number,
   bias: number,
 ): void {
-  let previousPair = values[firstIndex];
+  let value = values[firstIndex];
+  let previousPair = value;
   for (let index = firstIndex; index < lastIndex; index += stride) {
-    const nextPair = combineValues(values[index], values[index + stride], bias);
+    const nextValue = values[index + stride];
+    const nextPair = combineValues(value, nextValue, bias);
     values[index] = combineValues(previousPair, nextPair, bias);
     previousPair = nextPair;
+    value = nextValue;
   }
-  values[lastIndex] = combineValues(previousPair, values[lastIndex], bias);
+  values[lastIndex] = combineValues(previousPair, value, bias);
 }
 
 /** Returns a copy of `plane` after `radius` passes of a separable 3 x 3 filter. */
