@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '../../../components/ActionButton';
 import { IconButton } from '../../../components/IconButton';
 import type { LibraryItem } from '../../../domain/library/types';
+import { useBackHandler } from '../../../hooks/useBackHandler';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
 import { useIsWideWindow } from '../../../theme/useIsWideWindow';
@@ -35,6 +36,7 @@ export function EditorHeader({ item, pageIndex, onOpenModal }: EditorHeaderProps
   const isWideWindow = useIsWideWindow();
   const isStepperInline = useWindowDimensions().width >= INLINE_STEPPER_MIN_WIDTH;
   const [isPageStripOpen, setIsPageStripOpen] = useState(false);
+  useBackHandler(isPageStripOpen, () => setIsPageStripOpen(false));
   const pageStripProps = { isPageStripOpen, onTogglePageStrip: () => setIsPageStripOpen(!isPageStripOpen) };
   const pageStepper = (item.pages.length > 1 || isPageStripOpen) && (
     <PageStepper pages={item.pages} pageIndex={pageIndex} {...pageStripProps} />
