@@ -1,4 +1,4 @@
 /** Returns the element that `fraction` of `values` lie below, or NaN when `values` is empty. */
 export function computeQuantile(values: ArrayLike<number>, fraction: number): number {
-  return Float64Array.from(values).sort()[Math.floor(values.length * fraction)] ?? NaN;
+  return new Float64Array(values).sort()[Math.floor(values.length * fraction)] ?? NaN;
 }

@@ -51,9 +51,7 @@ function buildComponent(runs: PixelRun[]): PixelComponent {
   return { x: left, y: top, w: right - left, h: runs[runs.length - 1].y + 1 - top, pixelCount, runs };
 }
 
-/** Groups `runs`, which must be in row-major order, into connected components ordered by their top edge. */
-export function findComponents(runs: PixelRun[], connectivity: 4 | 8): PixelComponent[] {
-  const parentIndices = linkTouchingRuns(runs, connectivity);
+function groupRunsByRoot(runs: PixelRun[], parentIndices: Int32Array): PixelRun[][] {
   const groupIndices = new Int32Array(runs.length);
   const groups: PixelRun[][] = [];
   for (let index = 0; index < runs.length; index++) {
@@ -65,7 +63,12 @@ export function findComponents(runs: PixelRun[], connectivity: 4 | 8): PixelComp
       groups[groupIndices[rootIndex]].push(runs[index]);
     }
   }
-  return groups.map(buildComponent);
+  return groups;
+}
+
+/** Groups `runs`, which must be in row-major order, into connected components ordered by their top edge. */
+export function findComponents(runs: PixelRun[], connectivity: 4 | 8): PixelComponent[] {
+  return groupRunsByRoot(runs, linkTouchingRuns(runs, connectivity)).map(buildComponent);
 }
 
 /** Returns the fraction of its bounding rectangle that `component` fills. */

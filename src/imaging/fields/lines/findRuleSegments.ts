@@ -61,6 +61,7 @@ function findStrokes(shape: PixelComponent, { mask, textHeight }: PageLayout): R
   const minWidth = MIN_STROKE_WIDTH * textHeight;
   if (shape.w < minWidth) return [];
   const longRuns = shape.runs.filter((run) => run.endX - run.startX >= minWidth / 2);
+  if (longRuns.length === 0) return [];
   const isTall = shape.h > MAX_TEXT_SHAPE_HEIGHT * textHeight;
   return findComponents(findThinRuns(longRuns, mask, Math.ceil(MAX_STROKE_THICKNESS * textHeight)), 8)
     .filter(
