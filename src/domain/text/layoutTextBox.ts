@@ -1,8 +1,8 @@
 import type { TextBox } from '../content/types';
 import type { ImageRect } from '../geometry/types';
-import { measureText, RIGHT_TO_LEFT_PATTERN } from './measureText';
+import { getWrappedLines } from './getWrappedLines';
+import { RIGHT_TO_LEFT_PATTERN } from './measureText';
 import { getTextBoxMetrics, type TextBoxMetrics } from './textBoxMetrics';
-import { wrapParagraph } from './wrapParagraph';
 
 const LINE_TERMINATOR_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 const LETTER_PATTERN = /\p{L}/u;
@@ -37,8 +37,8 @@ export function layoutTextBox(textBox: TextBox, pixelsPerPoint: number): TextBox
   const lines: TextLine[] = [];
   for (const paragraph of textBox.text.split(LINE_TERMINATOR_PATTERN)) {
     const isRightToLeft = isRightToLeftText(paragraph);
-    for (const text of wrapParagraph(paragraph, contentWidth / fontSizePixels)) {
-      const width = measureText(text) * fontSizePixels;
+    for (const { text, widthEms } of getWrappedLines(paragraph, contentWidth / fontSizePixels)) {
+      const width = widthEms * fontSizePixels;
       const x = textBox.x + padding + (isRightToLeft ? contentWidth - width : 0);
       const baselineY = textBox.y + baselineOffset + lines.length * lineHeight;
       lines.push({ text, x, baselineY, width, isRightToLeft });

@@ -14,6 +14,8 @@ const RIGHT_TO_LEFT_WIDTH_EMS = 0.72;
 /** For each code point of a grapheme, because the vowel signs of Indic scripts take space. */
 const OTHER_SCRIPT_WIDTH_EMS = 1;
 
+/** In such text each character is a grapheme that Inter has, and none is an emoji. */
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 const EMOJI_VARIATION_SELECTOR = '\uFE0F';
 const CJK_PATTERN = /[\u1100-\u11FF\u2E80-\uA4CF\uAC00-\uD7FF\uF900-\uFAFF\uFF00-\uFFEF]/;
 export const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
@@ -64,12 +66,19 @@ function measureGrapheme(grapheme: string): number {
   return width;
 }
 
+function measureAsciiCharacter(character: string): number {
+  return ADVANCE_WIDTHS.get(character.charCodeAt(0)) ?? OTHER_SCRIPT_WIDTH_EMS;
+}
+
 /** Returns the width in ems that `text` adds to a line that already holds `precedingText`. */
 export function measureText(text: string, precedingText = ''): number {
+  const isAscii = PRINTABLE_ASCII_PATTERN.test(text);
+  const graphemes = isAscii ? text : splitGraphemes(text);
+  const measureAdvance = isAscii ? measureAsciiCharacter : measureGrapheme;
   let width = 0;
   let previousGrapheme = precedingText.slice(-1);
-  for (const grapheme of splitGraphemes(text)) {
-    width += measureGrapheme(grapheme) + (KERNING_BY_PAIR.get(previousGrapheme + grapheme) ?? 0);
+  for (const grapheme of graphemes) {
+    width += measureAdvance(grapheme) + (KERNING_BY_PAIR.get(previousGrapheme + grapheme) ?? 0);
     previousGrapheme = grapheme;
   }
   return width;
