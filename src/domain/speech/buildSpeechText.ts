@@ -1,4 +1,5 @@
 import { PRINTED_BLANK } from '../recognition/textPatterns';
+import { resolveOperators } from './resolveOperators';
 import { ENGLISH_BLANK_NAME, getSymbolNames } from './spokenSymbols';
 import { BLANK_TEXT, type TextToken } from './types';
 
@@ -8,30 +9,11 @@ export interface SpeechText {
   ranges: { endIndex: number; wordIds: string[] }[];
 }
 
-const SYMBOL = /___|[+−×÷=≈<>xX*·:/–—-]/g;
-const OPERAND_END = /[\d)_²³½] ?$/;
-const OPERAND_START = /^ ?[\d(_√½]/;
+const NAMED_SYMBOL = /___|[+−×÷=≈<>]/g;
 /** Bullets, checkboxes and table borders. A recogniser reads the bullet of "▶3." as ">" or "»". */
 const DECORATION = /^(?:[•●▪◦►▶|¦□☐○◯]+|[>»](?=\d+\.(?!\d)))/;
 const CLOSING_PUNCTUATION = /^[.,;:?!)\]]+$/;
 const PUNCTUATION_AT_END = /[.,;:?!(]$/;
-
-/** Returns the operator that `symbol` means between `before` and `after`, such as × for the x of "3 x 4". */
-function resolveOperator(symbol: string, before: string, after: string): string {
-  if (!OPERAND_END.test(before) || !OPERAND_START.test(after)) {
-    return symbol;
-  }
-  const isEquation = `${before}${after}`.includes('=');
-  const isSpaced = before.endsWith(' ') && after.startsWith(' ');
-  if ('xX*·'.includes(symbol)) {
-    return '×';
-  }
-  // Outside an equation, "12-15" is a range, and "3/4" and "9:30" are left to the voice.
-  if ('-–—'.includes(symbol) && (isEquation || isSpaced)) {
-    return '−';
-  }
-  return ':/'.includes(symbol) && isEquation && isSpaced ? '÷' : symbol;
-}
 
 /** Returns what the voice says for each of `tokens`; an empty string for one that is not spoken. */
 function pronounceTokens(tokens: TextToken[], languageCode: string): string[] {
@@ -39,14 +21,9 @@ function pronounceTokens(tokens: TextToken[], languageCode: string): string[] {
   const texts = tokens.map(({ text, field }) =>
     field?.kind === 'checkbox' ? '' : text.replace(DECORATION, ''),
   );
-  return texts.map((text, index) =>
+  return resolveOperators(texts).map((text) =>
     text
-      .replace(SYMBOL, (symbol, offset: number) => {
-        const before = [...texts.slice(0, index), text.slice(0, offset)].join(' ');
-        const after = [text.slice(offset + symbol.length), ...texts.slice(index + 1)].join(' ');
-        const name = symbolNames[resolveOperator(symbol, before, after)];
-        return name ? ` ${name} ` : symbol;
-      })
+      .replace(NAMED_SYMBOL, (symbol) => (symbolNames[symbol] ? ` ${symbolNames[symbol]} ` : symbol))
       .replace(/\s+/g, ' ')
       .trim(),
   );

@@ -1,4 +1,5 @@
 import type { TextBlock } from '../content/types';
+import { memoizeByIdentity } from '../memoizeByIdentity';
 import { startsWithLowercase } from '../recognition/textPatterns';
 
 const LINE_END_HYPHEN = /[^\s-][-‐\u00AD]$/;
@@ -11,11 +12,14 @@ function normalizeWord(text: string): string {
   return text.toLowerCase().replace(/^["'“‘(¿¡]+|["'”’).,;:?!]+$/g, '');
 }
 
+const getPageWords = memoizeByIdentity(
+  (textBlocks: TextBlock[]) =>
+    new Set(textBlocks.filter(({ kind }) => kind === 'word').map(({ text }) => normalizeWord(text))),
+);
+
 /** Without a dictionary, the evidence is the form of the parts and the other words of the page. */
 function isHyphenatedCompound(start: string, end: string, textBlocks: TextBlock[]): boolean {
-  const pageWords = new Set(
-    textBlocks.filter(({ kind }) => kind === 'word').map(({ text }) => normalizeWord(text)),
-  );
+  const pageWords = getPageWords(textBlocks);
   if (pageWords.has(start + end)) {
     return false;
   }

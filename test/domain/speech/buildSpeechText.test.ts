@@ -71,16 +71,46 @@ test.each([
   ['9-5=___', '9 minus 5 equals blank'],
   ['12 : 4 = ___', '12 divided by 4 equals blank'],
   ['7 < 9', '7 is less than 9'],
+  ['Work out 5 - 12.', 'Work out 5 minus 12.'],
+  ['x - 3 = 5', 'x minus 3 equals 5'],
+  ['5-x=2', '5 minus x equals 2'],
+  ['y = -2x + 1', 'y equals minus 2x plus 1'],
+  ['3x(x+1) = 0', '3x(x plus 1) equals 0'],
+  ['Simplify 5x - 3x ___', 'Simplify 5x minus 3x blank'],
+  ['$5 - $2 = ___', '$5 minus $2 equals blank'],
+  ['50% - 10% = ___', '50% minus 10% equals blank'],
+  ['3 cm x 4 cm', '3 cm times 4 cm'],
+  ['½ x ¼ = ___', '½ times ¼ equals blank'],
+  ['x <= 3', 'x ≤ 3'],
 ])('speaks "%s" as arithmetic', (row, expectedText) => {
   expect(speakRows(row)).toBe(expectedText);
 });
 
-test.each(['Read pages 12-15 by 9:30.', 'Mark the next box with an x.', 'Eat 3/4 of it.'])(
-  'does not speak "%s" as arithmetic',
-  (row) => {
-    expect(speakRows(row)).toBe(row);
-  },
-);
+test.each([
+  'Read pages 12-15 by 9:30.',
+  'Mark the next box with an x.',
+  'Eat 3/4 of it.',
+  'Read pages 12 - 15.',
+  'The war (1939 – 1945) ended.',
+  'Lunch is 11:45 - 12:30.',
+  'Unit 3 - 2 step equations',
+  'Part A - 5 marks',
+  'Label the x-axis.',
+])('does not speak "%s" as arithmetic', (row) => {
+  expect(speakRows(row)).toBe(row);
+});
+
+test('keeps a range in a sentence that also has an equation', () => {
+  expect(speakRows('In 1-5 use g = 10')).toBe('In 1-5 use g equals 10');
+});
+
+test('does not speak the blanks of a date as a subtraction', () => {
+  expect(speakRows('Date: ___-___-___')).toBe('Date: blank - blank - blank');
+});
+
+test('does not speak an arrow as a comparison', () => {
+  expect(speakRows('ice -> water')).toBe('ice → water');
+});
 
 test('speaks a stacked fraction within its line', () => {
   const words = [
