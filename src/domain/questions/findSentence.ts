@@ -8,7 +8,9 @@ import {
 } from '../recognition/textPatterns';
 import { BLANK_TEXT, type TextToken } from '../speech/types';
 
-const TITLE_ABBREVIATION = /^(?:Mr|Mrs|Ms|Dr|St|Sr|Sra|Mme)\.$/;
+const ABBREVIATION = /^\(?(?:Mrs?|Ms|Dr|Prof|St|Mt|Sra?|Mme|[Ff]ig|[Cc]h|pp?|vs|approx)\.$/;
+/** "F.", "U.S." or "e.g.". One that does end a sentence only makes the question longer. */
+const INITIALS = /^\(?(?:\p{Lu}\.|(?:\p{L}\.){2,})$/u;
 
 function hasWords(tokens: TextToken[]): boolean {
   return tokens.some(({ text }) => hasLetterOrDigit(text) && findItemMarker(text) !== text);
@@ -18,7 +20,12 @@ function hasWords(tokens: TextToken[]): boolean {
 function splitIntoSentences(tokens: TextToken[]): TextToken[][] {
   return splitIntoRuns(tokens, (previous, next, sentence) => {
     const lastWord = sentence.findLast(({ text }) => text !== BLANK_TEXT)?.text ?? '';
-    if (!hasWords(sentence) || !endsSentence(lastWord) || TITLE_ABBREVIATION.test(lastWord)) {
+    if (
+      !hasWords(sentence) ||
+      !endsSentence(lastWord) ||
+      ABBREVIATION.test(lastWord) ||
+      INITIALS.test(lastWord)
+    ) {
       return false;
     }
     if (next.text === BLANK_TEXT) {

@@ -29,6 +29,16 @@ describe.each(BLANK_REPORTS)('when blanks are reported as %s', (blankReport) => 
     expect(buildQuestions(rows)).toEqual(['Their roots take in blank from the soil.']);
   });
 
+  test.each([
+    'The U.S. Constitution dates from',
+    'John F. Kennedy was born in',
+    'Look at Fig. 2 and name the',
+    'Mt. Everest is in',
+    'A city (e.g. Paris) has a',
+  ])('continues past the abbreviation in "%s"', (text) => {
+    expect(buildQuestions([`${text} ________.`])).toEqual([`${text} blank.`]);
+  });
+
   test('continues past a gap at the start of the next line', () => {
     const rows = ['The roots of a green plant take in', '______________ from the soil.'];
 
