@@ -45,8 +45,8 @@ export function createSearchStore({ libraryStore, contentStore }: SearchDependen
     const worksheetIds = items.flatMap((item) => item.pages.map((page) => page.id));
     const textsByWorksheetId = await contentStore.getState().readSearchTexts(worksheetIds);
     for (const item of items) {
-      const text = item.pages.map((page) => textsByWorksheetId.get(page.id) ?? '').join('\n');
-      entriesByItem.set(item, buildSearchEntry(item, text));
+      const pageTexts = item.pages.map((page) => textsByWorksheetId.get(page.id) ?? '');
+      entriesByItem.set(item, buildSearchEntry(item, pageTexts));
     }
   }
 

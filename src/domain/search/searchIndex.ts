@@ -3,10 +3,10 @@ import { extractSearchTerms, normalizeSearchText } from './normalizeSearchText';
 
 export interface SearchEntry {
   item: LibraryItem;
-  /** The recognised text and typed answers of all pages. */
-  text: string;
+  /** The recognised text and typed answers of each page. */
+  pageTexts: string[];
   normalizedTitle: string;
-  /** The distinct normalised words of the title and `text`, separated by spaces. */
+  /** The distinct normalised words of the title and `pageTexts`, separated by spaces. */
   vocabulary: string;
 }
 
@@ -15,12 +15,12 @@ export interface SearchIndex {
   findEntries(query: string): SearchEntry[];
 }
 
-export function buildSearchEntry(item: LibraryItem, text: string): SearchEntry {
+export function buildSearchEntry(item: LibraryItem, pageTexts: string[]): SearchEntry {
   return {
     item,
-    text,
+    pageTexts,
     normalizedTitle: normalizeSearchText(item.title),
-    vocabulary: extractSearchTerms(`${item.title} ${text}`).join(' '),
+    vocabulary: extractSearchTerms([item.title, ...pageTexts].join(' ')).join(' '),
   };
 }
 

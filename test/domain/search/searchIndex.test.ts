@@ -4,7 +4,7 @@ import { buildSearchEntry, createSearchIndex } from '../../../src/domain/search/
 import { buildLibraryItem } from '../../support/buildLibraryItem';
 
 function buildEntry(title: string, text: string) {
-  return buildSearchEntry(buildLibraryItem({ title }), text);
+  return buildSearchEntry(buildLibraryItem({ title }), [text]);
 }
 
 function isMatch(text: string, query: string) {

@@ -47,6 +47,18 @@ test('a result opens the Editor', async () => {
   expect(getButton('Export')).toBeOnTheScreen();
 });
 
+test('a result opens the page that matched', async () => {
+  const services = createTestServices();
+  const { pages } = await createTestItem(services, { contents: [{}, readSampleContent('water-cycle')] });
+  const { editorStore } = await renderApp(services);
+  fireEvent.changeText(screen.getByRole('searchbox'), 'vapour');
+  await screen.findByText('1 worksheet found');
+
+  await pressButton(/^Homework/);
+
+  expect(editorStore.getState().worksheetId).toBe(pages[1].id);
+});
+
 test('clearing the search shows the grid again', async () => {
   await searchLibrary('vapour');
 

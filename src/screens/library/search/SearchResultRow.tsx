@@ -6,8 +6,10 @@ import { PressableOpacity } from '../../../components/PressableOpacity';
 import type { Collection } from '../../../domain/browsing/collections';
 import { formatDay } from '../../../domain/browsing/dateLabels';
 import { buildExcerpt } from '../../../domain/search/buildExcerpt';
+import { findMatchingPageIndex } from '../../../domain/search/findMatchingPageIndex';
 import type { SearchEntry } from '../../../domain/search/searchIndex';
 import { splitByMatches } from '../../../domain/search/splitByMatches';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { RADIUS } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
 import { FONT_FAMILY } from '../../../theme/typography';
@@ -15,7 +17,6 @@ import { getCollectionStyle } from '../folders/CollectionIcon';
 import { ItemThumbnail } from '../ItemThumbnail';
 import { buildAccessibilityActionProps, buildItemActions } from '../menuActions';
 import { useOpenModal } from '../modals/modalContext';
-import { useAppNavigation } from '../useAppNavigation';
 import { useToday } from '../useToday';
 
 const ROW_PADDING = 12;
@@ -43,12 +44,13 @@ export function SearchResultRow({ entry, query, collection }: SearchResultRowPro
   const navigation = useAppNavigation();
   const openModal = useOpenModal();
   const today = useToday();
-  const { item } = entry;
-  const excerpt = buildExcerpt(entry.text, query);
+  const { item, pageTexts } = entry;
+  const pageIndex = findMatchingPageIndex(pageTexts, query);
+  const excerpt = buildExcerpt(pageTexts[pageIndex], query);
 
   function handlePress(): void {
     Keyboard.dismiss();
-    navigation.navigate('Editor', { itemId: item.id });
+    navigation.navigate('Editor', { itemId: item.id, worksheetId: item.pages[pageIndex].id });
   }
 
   function handleLongPress(): void {
