@@ -24,7 +24,7 @@ export function RenameItemDialog({ item, onClose }: RenameItemDialogProps): Reac
       confirmLabel="Save"
       initialName={item.title}
       maxLength={MAX_TITLE_LENGTH}
-      suggestedName={heading?.slice(0, MAX_TITLE_LENGTH)}
+      suggestedName={heading ?? undefined}
       onSave={(title) => libraryStore.getState().renameItem(item.id, title)}
       onClose={onClose}
     />
