@@ -45,7 +45,7 @@ export function describeRestore(summary: RestoreSummary): BackupResult {
     return {
       kind: 'info',
       title: 'Already up to date',
-      detail: 'Everything in this backup is already in your library.',
+      detail: 'You have the same or a newer version of every worksheet in this backup.',
     };
   }
   const sentences = [

@@ -72,7 +72,7 @@ async function filterVersions(
   return matchingVersions;
 }
 
-/** An archived item is restored unless the library has an intact version that is at least as new. */
+/** An archived item is restored unless the library has an intact version that supersedes it. */
 export async function planRestore(
   context: DataContext,
   archive: Archive,
@@ -86,6 +86,18 @@ export async function planRestore(
     (page.createdAt === archivedPage.createdAt &&
       (!archive.hasImage('pages', archivedPage.id) || (await hasPageFile(fileStorage, 'pages', page.id))) &&
       (await readLibraryContent(context, page.id)) !== undefined);
+
+  // An original does not descend from its restored copy, so a later `updatedAt` does not imply its answers.
+  const hasAnswersOfCopy: PagePredicate = async (page, archivedPage) => {
+    if (archivedPage?.originId !== page.id) {
+      return true;
+    }
+    const content = await readLibraryContent(context, page.id);
+    return (
+      content !== undefined &&
+      containsAllAnswers(content, await archive.readContent(archivedPage.id, page.id))
+    );
+  };
 
   const isPageRedundant: PagePredicate = async (page, archivedPage) => {
     if (!archivedPage || !archive.hasImage('pages', archivedPage.id)) {
@@ -111,8 +123,10 @@ export async function planRestore(
     const archivedUpdateTime = Math.max(...archivedItem.pages.map((page) => page.updatedAt));
     const currentVersions = versions.filter((version) => version.updatedAt >= archivedUpdateTime);
     const intactVersions = await filterVersions(currentVersions, archivedItem, isPageIntact);
-    if (intactVersions.length === 0) {
-      const redundantVersions = await filterVersions(versions, archivedItem, isPageRedundant);
+    const supersedingVersions = await filterVersions(intactVersions, archivedItem, hasAnswersOfCopy);
+    if (supersedingVersions.length === 0) {
+      const outdatedVersions = versions.filter((version) => !intactVersions.includes(version));
+      const redundantVersions = await filterVersions(outdatedVersions, archivedItem, isPageRedundant);
       itemsToRestore.push(archivedItem);
       redundantVersions.forEach((version) => replacedItems.add(version));
       conflictCount += redundantVersions.length < versions.length ? 1 : 0;

@@ -1,4 +1,4 @@
-import { MAX_WORKSHEET_COUNT } from '../../../src/domain/library/limits';
+import { MAX_ARCHIVE_BYTE_COUNT, MAX_WORKSHEET_COUNT } from '../../../src/domain/library/limits';
 import { findInconsistencies, readSnapshot } from '../../support/storage/librarySnapshot';
 import { replicateWorksheet } from '../../support/storage/replicateWorksheet';
 import { launchSession, type Session } from '../../support/storage/testDevice';
@@ -56,6 +56,17 @@ describe('backing up', () => {
 
     expect(getBackup().result?.title).toBe('Not enough space');
     expect(await fileStorage.listFiles('temporary')).toEqual([]);
+  });
+
+  test('refuses a library that is too large for the 32-bit offsets of a zip file', async () => {
+    const { fileStorage, getBackup } = await createBackedUpLibrary();
+    jest
+      .spyOn(fileStorage, 'listFiles')
+      .mockResolvedValueOnce([{ fileName: 'page.jpg', byteCount: MAX_ARCHIVE_BYTE_COUNT }]);
+
+    await getBackup().createBackup();
+
+    expect(getBackup().result?.title).toBe('Your library is too large to back up');
   });
 
   test('and restoring never handle more than one image at a time', async () => {
@@ -141,6 +152,29 @@ describe('restoring', () => {
       ['¾', 'at home'],
       ['¾', 'at school'],
     ]);
+  });
+
+  test('brings the answers from another device to a worksheet that was moved after they were typed', async () => {
+    const home = await createBackedUpLibrary();
+    const school = await restoreOnNewDevice(home.archive);
+    await school.saveAnswer(school.worksheet.id, 'at school');
+    await home.getLibrary().updateWorksheet(home.worksheet.id, { updatedAt: Date.now() + 60_000 });
+    await home.getLibrary().moveItem(home.worksheet.id, null);
+
+    await home.restoreArchive(await school.createArchive());
+
+    expect((await readFractionsAnswers(home)).sort()).toEqual([['¾'], ['¾', 'at school']]);
+  });
+
+  test('adds an older version from another device only once', async () => {
+    const home = await createBackedUpLibrary();
+    const school = await restoreOnNewDevice(home.archive);
+    await school.saveAnswer(school.worksheet.id, 'at school');
+    await home.getLibrary().updateWorksheet(home.worksheet.id, { updatedAt: Date.now() + 60_000 });
+    const archive = await school.createArchive();
+    await home.restoreArchive(archive);
+
+    expect(await home.restoreArchive(archive)).toMatchObject({ title: 'Already up to date' });
   });
 
   test('replaces the blank pages that were recovered from an emptied database', async () => {
