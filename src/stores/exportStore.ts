@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { buildPdfFileName } from '../domain/export/buildPdfFileName';
 import type { Worksheet } from '../domain/library/types';
+import { UnreadableValueError } from '../persistence/storedValue';
 import type { FileSharer } from '../services/fileSharer';
 import type { FileLocation } from '../services/fileStorage';
 import type { ImageProcessor } from '../services/imageProcessor';
@@ -19,8 +20,11 @@ interface ExportRequest extends PrintOptions {
   pages: Worksheet[];
 }
 
+export type ExportFailure = 'failed' | 'storageFull' | 'unreadablePage';
+
 export interface ExportState {
-  status: 'idle' | 'running' | 'failed' | 'storageFull';
+  status: 'idle' | 'running' | ExportFailure;
+  /** With the status "unreadablePage", also the index of that page. */
   printedPageCount: number;
   /** Creates the PDF and opens the share sheet. Resolves with true after that sheet has closed. */
   exportPdf(request: ExportRequest): Promise<boolean>;
@@ -35,6 +39,13 @@ interface ExportDependencies extends PrintDependencies {
   fileSharer: FileSharer;
   imageProcessor: ImageProcessor;
   notifier: Notifier;
+}
+
+function classifyFailure(error: unknown): ExportFailure {
+  if (error instanceof UnreadableValueError) {
+    return 'unreadablePage';
+  }
+  return error instanceof StorageFullError ? 'storageFull' : 'failed';
 }
 
 export function createExportStore(dependencies: ExportDependencies): ExportStore {
@@ -103,7 +114,7 @@ export function createExportStore(dependencies: ExportDependencies): ExportStore
           return true;
         } catch (error) {
           if (activeRequest === request) {
-            set({ status: error instanceof StorageFullError ? 'storageFull' : 'failed' });
+            set({ status: classifyFailure(error) });
             notifier.announceText("Couldn't create PDF");
           }
           return false;

@@ -90,6 +90,15 @@ test('names a full disk as the cause of a failure', async () => {
   expect(exportStore.getState().status).toBe('storageFull');
 });
 
+test('names an unreadable page as the cause of a failure', async () => {
+  const { exportPdf, exportStore, keyValueStorage, pages } = await prepareExport(3);
+  keyValueStorage.values.set(`content:${pages[1].id}`, '{');
+
+  await exportPdf();
+
+  expect(exportStore.getState()).toMatchObject({ status: 'unreadablePage', printedPageCount: 1 });
+});
+
 test('exports a worksheet whose image is missing', async () => {
   const { exportPdf, fileStorage, pages } = await prepareExport();
   await fileStorage.deleteFile(pages[0].imageUri);

@@ -6,22 +6,30 @@ import { useStore } from 'zustand';
 import { ActionButton } from '../../components/ActionButton';
 import { InlineNotice } from '../../components/InlineNotice';
 import { ProgressBar } from '../../components/ProgressBar';
+import type { Worksheet } from '../../domain/library/types';
 import { useStores } from '../../hooks/useDependencies';
-import { MAX_EXPORT_PAGE_COUNT } from '../../stores/exportStore';
-
-const FAILURE_MESSAGES = {
-  failed: 'Your work is still here. Try again.',
-  storageFull: 'There is not enough space on this device. Free some space, then try again.',
-};
+import { type ExportFailure, MAX_EXPORT_PAGE_COUNT } from '../../stores/exportStore';
 
 interface ExportFooterProps {
-  pageCount: number;
+  pages: Worksheet[];
   onCreate: () => void;
 }
 
+function describeFailure(failure: ExportFailure, pages: Worksheet[], pageIndex: number): string {
+  switch (failure) {
+    case 'failed':
+      return 'Your work is still here. Try again.';
+    case 'storageFull':
+      return 'There is not enough space on this device. Free some space, then try again.';
+    case 'unreadablePage':
+      return `A page of “${pages[pageIndex].title}” can't be opened. Update the app, restore a backup or delete that page.`;
+  }
+}
+
 /** The Create PDF button, with the progress or failure of the export. */
-export function ExportFooter({ pageCount, onCreate }: ExportFooterProps): ReactElement {
+export function ExportFooter({ pages, onCreate }: ExportFooterProps): ReactElement {
   const { status, printedPageCount } = useStore(useStores().exportStore);
+  const pageCount = pages.length;
 
   if (pageCount > MAX_EXPORT_PAGE_COUNT) {
     return (
@@ -47,7 +55,11 @@ export function ExportFooter({ pageCount, onCreate }: ExportFooterProps): ReactE
   }
   return (
     <>
-      <InlineNotice tone="error" title="Couldn't create PDF" message={FAILURE_MESSAGES[status]} />
+      <InlineNotice
+        tone="error"
+        title="Couldn't create PDF"
+        message={describeFailure(status, pages, printedPageCount)}
+      />
       <ActionButton label="Retry" icon={RotateCw} shape="large" onPress={onCreate} />
     </>
   );

@@ -48,11 +48,7 @@ export function ExportSheetContent({
   });
 
   return (
-    <Sheet
-      title="Export"
-      onClose={onClose}
-      footer={<ExportFooter pageCount={pages.length} onCreate={handleCreate} />}
-    >
+    <Sheet title="Export" onClose={onClose} footer={<ExportFooter pages={pages} onCreate={handleCreate} />}>
       <ExportSummary
         title={title}
         pages={pages}

@@ -47,6 +47,7 @@ export function ExportSummary({
   const emptyCount = useStore(useStores().contentStore, (state) =>
     countEmptyFields(pages, state.openContents),
   );
+  const emptyCountText = `${formatCount(emptyCount, 'blank')} ${emptyCount === 1 ? 'is' : 'are'} still empty`;
   return (
     <View style={styles.summary}>
       <View testID="export-preview">
@@ -60,10 +61,11 @@ export function ExportSummary({
       <View style={styles.texts}>
         <AppText variant="header">{buildPdfFileName(title)}</AppText>
         <AppText color="secondaryLabel">{formatCount(pages.length, 'page')}</AppText>
+        {!onShowEmptyField && emptyCount > 0 && <AppText color="secondaryLabel">{emptyCountText}</AppText>}
         {onShowEmptyField && emptyCount > 0 && (
           <PressableOpacity onPress={() => onShowEmptyField()} style={styles.link}>
             <AppText variant="captionStrong" color="tint">
-              {`${formatCount(emptyCount, 'blank')} ${emptyCount === 1 ? 'is' : 'are'} still empty · Show`}
+              {`${emptyCountText} · Show`}
             </AppText>
           </PressableOpacity>
         )}

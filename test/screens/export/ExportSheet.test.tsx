@@ -1,9 +1,11 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { createTestServices } from '../../support/createTestServices';
+import { createTestItem, readSampleContent } from '../../support/createTestItem';
+import { createTestServices, type TestServices } from '../../support/createTestServices';
 import { createFakeLocaleProvider } from '../../support/fakeSystemServices';
 import { pressControl } from '../../support/openEditor';
 import { openExportSheet } from '../../support/openExportSheet';
+import { renderApp } from '../../support/renderApp';
 
 function queryPreviewStrokes() {
   return within(screen.getByTestId('export-preview')).queryAllByTestId('stroke-path', {
@@ -13,6 +15,12 @@ function queryPreviewStrokes() {
 
 function waitForSheetToClose() {
   return waitFor(() => expect(screen.queryByTestId('export-preview')).not.toBeOnTheScreen());
+}
+
+async function openSheetFromLibrary(services: TestServices) {
+  await renderApp(services);
+  await pressControl('button', 'More actions for Homework');
+  await pressControl('button', 'Export as PDF');
 }
 
 test('includes drawings by default', async () => {
@@ -61,6 +69,26 @@ test('Retry shares the PDF after "Couldn\'t create PDF"', async () => {
   await waitForSheetToClose();
 
   expect(fileSharer.shareRequests).toHaveLength(1);
+});
+
+test('names the worksheet whose page cannot be read', async () => {
+  const services = createTestServices();
+  const { pages } = await createTestItem(services, { contents: [{}, {}] });
+  services.keyValueStorage.values.set(`content:${pages[1].id}`, '{');
+  await openSheetFromLibrary(services);
+
+  await pressControl('button', 'Create PDF');
+
+  expect(await screen.findByText(/^A page of “Homework” can't be opened/)).toBeOnTheScreen();
+});
+
+test('counts the empty blanks when it is opened from the Library', async () => {
+  const services = createTestServices();
+  await createTestItem(services, { contents: [readSampleContent('water-cycle', { answeredFieldCount: 5 })] });
+
+  await openSheetFromLibrary(services);
+
+  expect(screen.getByText('3 blanks are still empty')).toBeOnTheScreen();
 });
 
 test('the count of empty blanks leads to the first of them', async () => {
