@@ -1,7 +1,6 @@
 import { format } from 'date-fns/format';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { assertWithinLimit } from '../domain/library/limits';
 import type { ProgressListener } from '../persistence/backup/archiveFormat';
 import { openArchive } from '../persistence/backup/openArchive';
 import { writeArchive } from '../persistence/backup/writeArchive';
@@ -63,13 +62,6 @@ class CancellationError extends Error {
   override name = 'CancellationError';
 }
 
-async function computeUsage({ fileStorage, getLibrary }: DataContext): Promise<StorageUsage> {
-  const imageByteCount = await measurePageFiles(fileStorage);
-  const pages = getLibrary().items.flatMap((item) => item.pages);
-  const contentByteCount = pages.reduce((sum, page) => sum + (page.contentByteCount ?? 0), 0);
-  return { imageByteCount, contentByteCount, totalByteCount: imageByteCount + contentByteCount };
-}
-
 export function createBackupStore(
   context: DataContext,
   { filePicker, fileSharer }: BackupServices,
@@ -91,7 +83,6 @@ export function createBackupStore(
       const fileName = `Sheetlark-backup-${format(Date.now(), 'yyyy-MM-dd')}.zip`;
       const location: FileLocation = { directory: 'temporary', fileName };
       try {
-        assertWithinLimit('archiveByteCount', (await computeUsage(context)).totalByteCount);
         const onProgress = createProgressListener('archiving');
         const summary = await runExclusive(() =>
           writeArchive({ ...context.getLibrary(), fileStorage, location, readContent, onProgress }),
@@ -162,9 +153,13 @@ export function createBackupStore(
       result: null,
 
       async measureUsage() {
-        const usage = await computeUsage(context).catch(ignoreError);
-        if (usage) {
-          set({ usage });
+        const imageByteCount = await measurePageFiles(fileStorage).catch(ignoreError);
+        if (imageByteCount !== undefined) {
+          const pages = context.getLibrary().items.flatMap((item) => item.pages);
+          const contentByteCount = pages.reduce((sum, page) => sum + (page.contentByteCount ?? 0), 0);
+          set({
+            usage: { imageByteCount, contentByteCount, totalByteCount: imageByteCount + contentByteCount },
+          });
         }
       },
       createBackup: () => runOperation('backup', shareArchive, describeBackupError),

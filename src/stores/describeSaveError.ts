@@ -1,7 +1,6 @@
 import { formatByteCount } from '../domain/formatting/formatByteCount';
 import {
   LimitExceededError,
-  MAX_ARCHIVE_BYTE_COUNT,
   MAX_ARCHIVE_ENTRY_BYTE_COUNT,
   MAX_WORKSHEET_COUNT,
   type LimitName,
@@ -22,10 +21,6 @@ const LIMIT_MESSAGES: Record<LimitName, { title: string; detail: string }> = {
   archiveEntryByteCount: {
     title: 'This backup is too large',
     detail: `One of the files in it is over ${formatByteCount(MAX_ARCHIVE_ENTRY_BYTE_COUNT)}.`,
-  },
-  archiveByteCount: {
-    title: 'Your library is too large to back up',
-    detail: `A backup holds up to ${formatByteCount(MAX_ARCHIVE_BYTE_COUNT)}. Export and delete some older worksheets first.`,
   },
 };
 

@@ -5,14 +5,11 @@ export const MAX_WORKSHEET_COUNT = 5000;
 export const MAX_VALUE_BYTE_COUNT = 1_800_000;
 
 export const MAX_ARCHIVE_ENTRY_BYTE_COUNT = 20_000_000;
-/** fflate writes 32-bit offsets, which overflow at 4 GiB. The difference is for the manifest and headers. */
-export const MAX_ARCHIVE_BYTE_COUNT = 4_000_000_000;
 
 const LIMITS = {
   worksheetCount: MAX_WORKSHEET_COUNT,
   valueByteCount: MAX_VALUE_BYTE_COUNT,
   archiveEntryByteCount: MAX_ARCHIVE_ENTRY_BYTE_COUNT,
-  archiveByteCount: MAX_ARCHIVE_BYTE_COUNT,
 };
 
 export type LimitName = keyof typeof LIMITS;
