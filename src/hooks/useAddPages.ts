@@ -1,7 +1,5 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
-
 import type { PageDestination } from '../domain/capture/types';
-import type { AppRouteParams } from '../navigation/routes';
+import { useAppNavigation } from './useAppNavigation';
 import { useAsyncAction } from './useAsyncAction';
 import { usePagePickers } from './usePagePickers';
 
@@ -13,7 +11,7 @@ interface AddPagesActions {
 
 /** The ways to add pages, for a plus menu. Each ends in the Editor, on the first new page. */
 export function useAddPages(destination: PageDestination): AddPagesActions {
-  const navigation = useNavigation<NavigationProp<AppRouteParams>>();
+  const navigation = useAppNavigation();
   const { pickPhotos, pickPdf } = usePagePickers();
 
   const { runAction: choosePhotos } = useAsyncAction(async () => {

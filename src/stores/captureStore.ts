@@ -8,7 +8,7 @@ import {
   rotateDraftPage,
 } from '../domain/capture/draftPages';
 import { MAX_IMPORT_PAGE_COUNT } from '../domain/capture/importLimits';
-import type { DraftPage, PageAdjustments, PageDestination } from '../domain/capture/types';
+import type { DraftPage, PageAdjustments, PageDestination, PhotoOrigin } from '../domain/capture/types';
 import { formatCount } from '../domain/formatting/formatCount';
 import type { Services } from '../services/services';
 import { createDraftPage } from './importing/createDraftPage';
@@ -39,7 +39,7 @@ interface CaptureDraft {
 /** Actions that name no page apply to the selected one. None rejects: an error sets `failure`. */
 interface CaptureState extends CaptureDraft {
   /** Opens the review of the photos, and deletes the files at `sourceUris`. */
-  addPhotos(sourceUris: string[]): Promise<void>;
+  addPhotos(sourceUris: string[], origin?: PhotoOrigin): Promise<void>;
   /** Shows the page in review. */
   selectPage(index: number): void;
   /** Shows the camera for a page at the end. */
@@ -97,7 +97,12 @@ export function createCaptureStore(dependencies: Dependencies): CaptureStore {
       updatePage(pages[selectedIndex]?.id, getUpdatedPage);
     }
 
-    async function insertPhoto(sourceUri: string, index: number, signal: AbortSignal): Promise<void> {
+    async function insertPhoto(
+      sourceUri: string,
+      origin: PhotoOrigin,
+      index: number,
+      signal: AbortSignal,
+    ): Promise<void> {
       const page = await createDraftPage(dependencies, sourceUri);
       if (signal.aborted) {
         return discardFiles(fileStorage, getDraftFileUris(page));
@@ -107,16 +112,22 @@ export function createCaptureStore(dependencies: Dependencies): CaptureStore {
         .detectPageCorners(page.previewPhoto.uri)
         // Without the processor the whole frame is kept, and the user can still crop.
         .catch(() => null)
-        .then((corners) => updatePage(page.id, (currentPage) => applyDetectedCorners(currentPage, corners)));
+        .then((corners) =>
+          updatePage(page.id, (currentPage) => applyDetectedCorners(currentPage, corners, origin)),
+        );
       await pTimeout(detection, { milliseconds: MAX_DETECTION_WAIT_MS, message: false });
     }
 
-    async function insertPhotos(sourceUris: string[], signal: AbortSignal): Promise<void> {
+    async function insertPhotos(
+      sourceUris: string[],
+      origin: PhotoOrigin,
+      signal: AbortSignal,
+    ): Promise<void> {
       const firstIndex = getState().insertionIndex ?? getState().pages.length;
       const errors: unknown[] = [];
       for (const [index, sourceUri] of sourceUris.entries()) {
         setState({ progress: { task: 'opening', completedCount: index, totalCount: sourceUris.length } });
-        await insertPhoto(sourceUri, firstIndex + index - errors.length, signal).catch((error) =>
+        await insertPhoto(sourceUri, origin, firstIndex + index - errors.length, signal).catch((error) =>
           errors.push(error),
         );
         if (signal.aborted) {
@@ -130,13 +141,13 @@ export function createCaptureStore(dependencies: Dependencies): CaptureStore {
     return {
       ...EMPTY_DRAFT,
 
-      async addPhotos(sourceUris) {
+      async addPhotos(sourceUris, origin = 'file') {
         const { pages, selectedIndex, selectPage } = getState();
         if (pages.length + sourceUris.length > MAX_IMPORT_PAGE_COUNT) {
           selectPage(selectedIndex);
           setState({ failure: IMPORT_FAILURES.tooManyPages });
         } else if (sourceUris.length > 0) {
-          await insertPhotos(sourceUris, draftController.signal);
+          await insertPhotos(sourceUris, origin, draftController.signal);
         }
         await discardFiles(fileStorage, sourceUris);
       },

@@ -61,6 +61,19 @@ describe('adding photos', () => {
     expect(getState().pages[0].adjustments.corners).toEqual(PAGE_CORNERS);
   });
 
+  test.each([
+    ['a camera photo with no outline', true, 'camera', null],
+    ['a chosen photo of a page', true, 'file', PAGE_CORNERS],
+    ['a chosen picture with no outline', false, 'file', null],
+  ] as const)('sets Clean up for %s to %s', async (_description, isExpected, origin, pageCorners) => {
+    const { addPhotos, getState, imageProcessor, writePhoto } = await createCapture();
+    imageProcessor.pageCorners = pageCorners;
+
+    await addPhotos([await writePhoto()], origin);
+
+    expect(getState().pages[0].adjustments.isIlluminationNormalized).toBe(isExpected);
+  });
+
   test('scales a photo from a 64 megapixel camera to a long edge of 3000', async () => {
     const { addPhotos, getState, writePhoto } = await createCapture();
 

@@ -1,7 +1,7 @@
 import type { Size } from '../geometry/types';
 import { isFullFrame, rotateCorners } from './cropCorners';
 import { rotateSize } from './imageSizes';
-import type { CropCorners, DraftPage, PageAdjustments } from './types';
+import type { CropCorners, DraftPage, PageAdjustments, PhotoOrigin } from './types';
 
 export function adjustDraftPage(page: DraftPage, changes: Partial<PageAdjustments>): DraftPage {
   return { ...page, adjustments: { ...page.adjustments, ...changes } };
@@ -20,12 +20,18 @@ export function rotateDraftPage(page: DraftPage): DraftPage {
 }
 
 /** `photoCorners` is relative to the unrotated photo. An outline that the user has already set is kept. */
-export function applyDetectedCorners(page: DraftPage, photoCorners: CropCorners | null): DraftPage {
-  const { quarterTurnCount, corners } = page.adjustments;
+export function applyDetectedCorners(
+  page: DraftPage,
+  photoCorners: CropCorners | null,
+  origin: PhotoOrigin,
+): DraftPage {
+  const { quarterTurnCount, corners, isIlluminationNormalized } = page.adjustments;
   const detectedCorners = photoCorners && rotateCorners(photoCorners, quarterTurnCount);
   return {
     ...adjustDraftPage(page, {
       corners: detectedCorners && isFullFrame(corners) ? detectedCorners : corners,
+      // A chosen file with no page in it may be a picture, which Clean up would bleach.
+      isIlluminationNormalized: isIlluminationNormalized && (origin === 'camera' || photoCorners !== null),
     }),
     detectedCorners,
   };

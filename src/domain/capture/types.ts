@@ -23,6 +23,8 @@ export interface PageAdjustments {
   isIlluminationNormalized: boolean;
 }
 
+export type PhotoOrigin = 'camera' | 'file';
+
 /** A photo under review. Both of its files are temporary. */
 export interface DraftPage {
   id: string;

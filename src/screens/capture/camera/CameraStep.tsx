@@ -62,7 +62,7 @@ export function CameraStep({ title, onChoosePhotos, onImportPdf, onClose }: Came
       // The user left the camera during the exposure.
       await discardFiles(fileStorage, photoUri ? [photoUri] : []);
     } else if (photoUri) {
-      await addPhotos([photoUri]);
+      await addPhotos([photoUri], 'camera');
     } else {
       notifier.displayToast({
         kind: 'error',
