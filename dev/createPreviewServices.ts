@@ -6,6 +6,7 @@ import { createDeviceImageProcessor } from '../src/services/device/imageProcesso
 import { createDeviceLocaleProvider } from '../src/services/device/localeProvider';
 import { createDeviceNotifier } from '../src/services/device/notifier';
 import type { Capabilities } from '../src/services/services';
+import { REPEATED_ITEM_COUNTS } from './sampleLibrary/sampleItems';
 import { createPreviewCamera } from './standIns/camera';
 import { createPreviewCameraView } from './standIns/createPreviewCameraView';
 import { createPreviewFileSharer } from './standIns/fileSharer';
@@ -21,10 +22,13 @@ import { createPreviewProcessorBridge } from './standIns/processorBridge';
 import { createPreviewShareReceiver } from './standIns/shareReceiver';
 import { createPreviewSpeechSynthesizer } from './standIns/speechSynthesizer';
 import { createPreviewTextRecognizer } from './standIns/textRecognizer';
+import { createVolatileKeyValueStorage } from './standIns/volatileKeyValueStorage';
 
 /** Uses the device adapters that run unchanged in a browser, and stand-ins for the rest. */
 export async function createPreviewServices(parameters: URLSearchParams): Promise<Capabilities> {
-  const fileStorage = await createPreviewFileStorage();
+  // Writing thousands of worksheets to IndexedDB takes minutes.
+  const isPersistent = !REPEATED_ITEM_COUNTS.has(parameters.get('library'));
+  const fileStorage = await createPreviewFileStorage({ isPersistent });
   const idGenerator = createDeviceIdGenerator();
   const bridge = createPreviewProcessorBridge();
   return {
@@ -38,7 +42,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
       imageManipulator: createPreviewImageManipulator(),
       imageProcessor: createDeviceImageProcessor({ bridge, fileStorage, idGenerator }),
       keyboardObserver: createPreviewKeyboardObserver(parameters),
-      keyValueStorage: createPreviewKeyValueStorage(),
+      keyValueStorage: isPersistent ? createPreviewKeyValueStorage() : createVolatileKeyValueStorage(),
       localeProvider: createDeviceLocaleProvider(),
       nativeAppearance: createPreviewNativeAppearance(),
       notifier: createDeviceNotifier(),

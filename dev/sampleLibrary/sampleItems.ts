@@ -70,6 +70,12 @@ export const SAMPLE_ITEMS: SampleItem[] = [
   },
 ];
 
+/** By value of the `library` URL parameter. */
+export const REPEATED_ITEM_COUNTS = new Map<string | null, number>([
+  ['medium', 200],
+  ['large', 2000],
+]);
+
 /** Repeats the single-page sample items under numbered titles, ten to a day. */
 export function buildRepeatedItems(itemCount: number): SampleItem[] {
   const templates = SAMPLE_ITEMS.filter((item) => item.pageNames.length === 1);

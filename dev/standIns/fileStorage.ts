@@ -11,10 +11,21 @@ function getPath({ directory, fileName }: FileLocation): string {
   return `${directory}/${fileName}`;
 }
 
-/** Keeps pages and thumbnails in IndexedDB and temporary files in memory. A file's URI is an object URL. */
-export async function createPreviewFileStorage(): Promise<FileStorage> {
+/** A Blob is immutable and slow to create, so a copy of a file reuses it. */
+function joinParts(parts: (Blob | Uint8Array)[], type: string): Blob {
+  const [firstPart] = parts;
+  const isReusable = parts.length === 1 && firstPart instanceof Blob && firstPart.type === type;
+  return isReusable ? firstPart : new Blob(parts as BlobPart[], { type });
+}
+
+/** Keeps files in memory, and with `isPersistent` pages and thumbnails in IndexedDB too. URIs are object URLs. */
+export async function createPreviewFileStorage({
+  isPersistent,
+}: {
+  isPersistent: boolean;
+}): Promise<FileStorage> {
   const database = createStore('sheetlark-files', 'files');
-  const blobsByPath = new Map(await entries<string, Blob>(database));
+  const blobsByPath = new Map(isPersistent ? await entries<string, Blob>(database) : []);
   const urisByPath = new Map<string, string>();
   const pathsByUri = new Map([[MISSING_FILE_URI, '']]);
 
@@ -55,8 +66,8 @@ export async function createPreviewFileStorage(): Promise<FileStorage> {
   async function writeFile(location: FileLocation, parts: (Blob | Uint8Array)[]): Promise<void> {
     await simulateWriteFaults();
     const path = getPath(location);
-    const blob = new Blob(parts as BlobPart[], { type: path.endsWith('.jpg') ? 'image/jpeg' : '' });
-    if (location.directory !== 'temporary') {
+    const blob = joinParts(parts, path.endsWith('.jpg') ? 'image/jpeg' : '');
+    if (isPersistent && location.directory !== 'temporary') {
       await set(path, blob, database);
     }
     revokeUri(path);
