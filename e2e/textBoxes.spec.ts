@@ -130,6 +130,17 @@ test('the input wraps into as many lines as the finished box, which a zoom does 
   await expect(getAnswerLines(page)).toHaveText(expectedTexts);
 });
 
+test('"3x4" and "->" are drawn as typed, without the contextual alternates of Inter', async ({ page }) => {
+  await startFreeBox(page, '3x4 -> 12');
+  await tapButton(page, 'Done');
+  await waitForPageBox(page);
+  const { width } = await measureGlyphs(getAnswerLines(page));
+
+  await page.addStyleTag({ content: '* { font-variant-ligatures: none !important }' });
+
+  expect((await measureGlyphs(getAnswerLines(page))).width).toBeCloseTo(width);
+});
+
 test('every script is drawn whole and inside its box', async ({ page }) => {
   const paragraphs = [
     'Élève, Ψυχή, Вода',

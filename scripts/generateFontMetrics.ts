@@ -4,7 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { create as createFont, type Font } from 'fontkit';
 import { format, resolveConfig } from 'prettier';
 
-const FONT_PATH = 'node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
+const FONT_PATH = 'assets/fonts/inter-regular.ttf';
 const OUTPUT_PATH = 'src/domain/text/fontMetrics.json';
 
 /** Kerning is recorded for printable ASCII only, which keeps the table small. */
@@ -26,8 +26,8 @@ function buildAdvanceWidthRows(font: Font): number[][] {
 }
 
 function measureKerning(font: Font, pair: string): number {
-  const kernedRun = font.layout(pair, { calt: false });
-  const plainRun = font.layout(pair, { calt: false, kern: false });
+  const kernedRun = font.layout(pair);
+  const plainRun = font.layout(pair, { kern: false });
   return kernedRun.advanceWidth - plainRun.advanceWidth;
 }
 

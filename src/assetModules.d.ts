@@ -8,3 +8,8 @@ declare module '*.jpg' {
   const moduleId: number;
   export default moduleId;
 }
+
+declare module '*.ttf' {
+  const moduleId: number;
+  export default moduleId;
+}
