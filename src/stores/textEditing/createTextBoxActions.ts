@@ -24,6 +24,9 @@ const TEXT_TOO_LONG_MESSAGE: ToastMessage = {
   detail: 'Use less text or a smaller size.',
 };
 
+/** An edit that removes this many characters is a cut or a replaced selection; an emoji is shorter. */
+const MIN_RANGE_DELETION_LENGTH = 12;
+
 export function createTextBoxActions(
   session: EditingSession,
   {
@@ -68,6 +71,10 @@ export function createTextBoxActions(
     const { textBox, group } = session.getSelection();
     if (!textBox || text === textBox.text) {
       return;
+    }
+    // In the step that typed the text, the deletion would leave nothing for Undo to restore.
+    if (textBox.text.length - text.length >= MIN_RANGE_DELETION_LENGTH) {
+      session.stepNumber += 1;
     }
     if (group && session.isAutoFitting && !exceedsMaxTextLength(text)) {
       const fontSize = settingsStore.getState().settings.lastFontSize;

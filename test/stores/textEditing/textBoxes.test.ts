@@ -134,6 +134,17 @@ describe('undo', () => {
     expect(getSelection().textBox?.text).toBe('rain');
   });
 
+  test.each(['', 'x'])('restores a new answer that was selected and replaced with %j', async (text) => {
+    const { actions, editor, tapPoint, getSelection } = await openTextEditing();
+    tapPoint(EMPTY_POINT);
+    actions.setText('The sun warms the sea.');
+    actions.setText(text);
+
+    editor.undoEdit();
+
+    expect(getSelection().textBox?.text).toBe('The sun warms the sea.');
+  });
+
   test('removes a new box, and redo restores it', async () => {
     const { actions, editor, tapPoint, getContent, getSelection } = await openTextEditing();
     tapPoint(EMPTY_POINT);
