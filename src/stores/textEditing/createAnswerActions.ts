@@ -18,7 +18,9 @@ export function createAnswerActions(
   session: EditingSession,
   { editorStore, contentStore, settingsStore, speechStore, notifier }: TextEditingDependencies,
 ): AnswerActions {
-  let isChangingPage = false;
+  let isSearching = false;
+  /** The page that a search is opening. */
+  let destinationWorksheetId: string | undefined;
 
   function goToTarget(target: AnswerTarget): void {
     // Checkboxes need no keyboard, but closing an open one would move the Next button.
@@ -53,16 +55,18 @@ export function createAnswerActions(
     pickTarget: TargetPicker,
     onNotFound?: () => void,
   ): Promise<void> {
-    if (isChangingPage) {
+    const startWorksheetId = editorStore.getState().worksheetId;
+    if (isSearching || startWorksheetId === null) {
       return;
     }
-    const startWorksheetId = session.getWorksheet().id;
-    isChangingPage = true;
+    isSearching = true;
     const page = await findPage(pages, pickTarget);
     if (page && isAnsweringPage(startWorksheetId)) {
+      destinationWorksheetId = page.id;
       await editorStore.getState().selectPage(page.id);
+      destinationWorksheetId = undefined;
     }
-    isChangingPage = false;
+    isSearching = false;
     if (!isAnsweringPage(page?.id ?? startWorksheetId)) {
       session.clearSelection();
       return;
@@ -84,7 +88,7 @@ export function createAnswerActions(
   editorStore.subscribe((editor, previousEditor) => {
     if (
       editor.mode !== previousEditor.mode ||
-      (editor.worksheetId !== previousEditor.worksheetId && !isChangingPage)
+      (editor.worksheetId !== previousEditor.worksheetId && editor.worksheetId !== destinationWorksheetId)
     ) {
       session.clearSelection();
     }
@@ -110,6 +114,8 @@ export function createAnswerActions(
         await searchPages(earlierPages, (targets) => targets.at(-1));
       }
     },
+
+    selectFirstAnswer: () => searchPages(session.getPages(), (targets) => targets.at(0)),
 
     async selectFirstEmptyAnswer() {
       editorStore.getState().setMode('text');

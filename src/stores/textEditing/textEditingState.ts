@@ -68,6 +68,7 @@ export interface AnswerActions {
   /** Moves on in reading order, across pages. After the last answer it clears the selection. */
   selectNextAnswer(): Promise<void>;
   selectPreviousAnswer(): Promise<void>;
+  selectFirstAnswer(): Promise<void>;
   /** Switches to Text mode and selects the first unanswered field of the open item. */
   selectFirstEmptyAnswer(): Promise<void>;
   dismissField(): void;

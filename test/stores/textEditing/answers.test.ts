@@ -134,6 +134,23 @@ describe('Next and Previous', () => {
     expect([getPageIndex(), getSelection().position?.ordinal]).toEqual([1, 1]);
   });
 
+  test('choosing another page during a page change does not carry the answer over', async () => {
+    const { actions, editorStore, contentStore, libraryStore, tapField, getContent } = await openTextEditing(
+      WATER_CYCLE,
+      PLANT_QUIZ,
+      {},
+    );
+    const lastPageId = libraryStore.getState().items[0].pages[2].id;
+    tapField(LAST_RULE_FIELD_INDEX);
+    contentStore.setState({ readContent: () => new Promise(() => {}) });
+    void actions.selectNextAnswer();
+    await editorStore.getState().selectPage(lastPageId);
+
+    actions.setText('It dries up.');
+
+    expect(getContent().textBoxes).toEqual([]);
+  });
+
   test('leaving the Editor during a page change leaves nothing selected', async () => {
     const { actions, editor, tapField, getSelection } = await openTextEditing(WATER_CYCLE, PLANT_QUIZ);
     tapField(LAST_RULE_FIELD_INDEX);
@@ -155,6 +172,14 @@ test('selectFirstEmptyAnswer switches to Text mode and finds the field on a late
 
   expect(editorStore.getState().mode).toBe('text');
   expect([getPageIndex(), getSelection().position?.ordinal]).toEqual([1, 13]);
+});
+
+test('selectFirstEmptyAnswer resolves while the first page is loading', async () => {
+  const { actions, editor } = await openTextEditing(WATER_CYCLE);
+  await editor.closeItem();
+  void editor.openItem(editor.itemId!);
+
+  await expect(actions.selectFirstEmptyAnswer()).resolves.toBeUndefined();
 });
 
 describe('a dismissed field', () => {
