@@ -163,6 +163,16 @@ describe('the eraser', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
   });
 
+  test('leaves the page unedited when a zoom starts away from the strokes', async () => {
+    await openDrawMode(buildStrokeGrid(5));
+    await pressControl('radio', 'Eraser');
+    const touch = await startPageTouch([600, 600]);
+
+    await touch.addSecondFinger([800, 800]);
+
+    expect(screen.getByText('Unfiled · Saved')).toBeOnTheScreen();
+  });
+
   test('changes to the pen when a colour is chosen', async () => {
     await openDrawMode();
     await pressControl('radio', 'Eraser');

@@ -65,7 +65,13 @@ export function useEraser(radius: number): Eraser {
   function cancelErasing(): void {
     if (gestureRef.current) {
       const { initialStrokes, coalescingKey } = gestureRef.current;
-      editorStore.getState().applyEdit((content) => ({ ...content, strokes: initialStrokes }), coalescingKey);
+      editorStore
+        .getState()
+        .applyEdit(
+          (content) =>
+            content.strokes === initialStrokes ? content : { ...content, strokes: initialStrokes },
+          coalescingKey,
+        );
     }
     finishErasing();
   }
