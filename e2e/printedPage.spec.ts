@@ -13,7 +13,7 @@ import { getPageMetrics } from '../src/domain/geometry/pageMetrics';
 import { layoutTextBox } from '../src/domain/text/layoutTextBox';
 import { readPdfPages } from './support/readPdfPages';
 
-const FONT_BASE64 = readFileSync(require.resolve('../assets/fonts/inter-regular.ttf'), 'base64');
+const FONT_BASE64 = readFileSync(require.resolve('../generated/inter-regular.ttf'), 'base64');
 const LETTER_PAGE = getPageMetrics({ imageWidth: 1530, imageHeight: 1980 });
 const ONE_POINT = LETTER_PAGE.pixelsPerPoint;
 

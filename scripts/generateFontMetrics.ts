@@ -4,7 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { create as createFont, type Font } from 'fontkit';
 import { format, resolveConfig } from 'prettier';
 
-const FONT_PATH = 'assets/fonts/inter-regular.ttf';
+const FONT_PATH = 'generated/inter-regular.ttf';
 const OUTPUT_PATH = 'src/domain/text/fontMetrics.json';
 
 /** Kerning is recorded for printable ASCII only, which keeps the table small. */

@@ -1,9 +1,9 @@
 // Writes Inter Regular without its contextual alternates, which draw "3x4" as 3×4 and "->" as an arrow.
 // An answer must show what was typed, and React Native's renderer drops `fontVariant: ['no-contextual']`.
-import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
-const PACKAGE_DIRECTORY = 'node_modules/@expo-google-fonts/inter';
-const OUTPUT_DIRECTORY = 'assets/fonts';
+const INPUT_PATH = 'node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
+const OUTPUT_DIRECTORY = 'generated';
 
 /** OpenType requires this checksum of a whole font file. */
 const FILE_CHECKSUM = 0xb1b0afba;
@@ -44,8 +44,8 @@ function updateFileChecksum(font: Buffer): void {
   checksumAdjustment.writeUInt32BE((FILE_CHECKSUM - computeChecksum(font)) >>> 0);
 }
 
-const font = readFileSync(`${PACKAGE_DIRECTORY}/400Regular/Inter_400Regular.ttf`);
+const font = readFileSync(INPUT_PATH);
 disableFeature(font, 'calt');
 updateFileChecksum(font);
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 writeFileSync(`${OUTPUT_DIRECTORY}/inter-regular.ttf`, font);
-copyFileSync(`${PACKAGE_DIRECTORY}/LICENSE_FONT`, `${OUTPUT_DIRECTORY}/LICENSE`);

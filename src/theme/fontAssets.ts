@@ -2,7 +2,7 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 
-import interRegular from '../../assets/fonts/inter-regular.ttf';
+import interRegular from '../../generated/inter-regular.ttf';
 import { FONT_FAMILY } from './typography';
 
 export const FONT_ASSETS = {
