@@ -1,6 +1,7 @@
 import pTimeout from 'p-timeout';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isRecognitionUnfinished } from '../domain/library/items';
 import type { OcrStatus, Worksheet } from '../domain/library/types';
 import { buildTextBlocks } from '../domain/recognition/buildTextBlocks';
 import { getParagraphs } from '../domain/recognition/paragraphs';
@@ -48,10 +49,6 @@ interface RecognitionDependencies {
   contentStore: ContentStore;
 }
 
-function isUnfinished({ ocrStatus }: Worksheet): boolean {
-  return ocrStatus === 'pending' || ocrStatus === 'running';
-}
-
 /** Watches the library and recognises each unfinished page, one at a time. */
 export function createRecognitionStore(dependencies: RecognitionDependencies): RecognitionStore {
   const { textRecognizer, imageProcessor, fileStorage, notifier, libraryStore, contentStore } = dependencies;
@@ -91,7 +88,7 @@ export function createRecognitionStore(dependencies: RecognitionDependencies): R
     return libraryStore
       .getState()
       .items.flatMap((item) => item.pages)
-      .filter(isUnfinished);
+      .filter(isRecognitionUnfinished);
   }
 
   function findNextPage(): Worksheet | undefined {
@@ -164,7 +161,9 @@ export function createRecognitionStore(dependencies: RecognitionDependencies): R
 
   // Every autosave calls this listener, so it reads the pages of changed items only.
   libraryStore.subscribe(({ items }, { items: previousItems }) => {
-    if (items.some((item, index) => item !== previousItems[index] && item.pages.some(isUnfinished))) {
+    if (
+      items.some((item, index) => item !== previousItems[index] && item.pages.some(isRecognitionUnfinished))
+    ) {
       void processQueue();
     }
   });

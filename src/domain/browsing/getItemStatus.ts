@@ -1,3 +1,4 @@
+import { isRecognitionUnfinished } from '../library/items';
 import type { LibraryItem } from '../library/types';
 
 export interface ItemStatus {
@@ -21,7 +22,7 @@ export function getItemStatus(item: LibraryItem): ItemStatus | null {
   if (pages.some((page) => page.isUnreadable)) {
     return { kind: 'unreadable', label: 'Page error', description: "A page can't be opened" };
   }
-  if (pages.some(({ ocrStatus }) => ocrStatus === 'pending' || ocrStatus === 'running')) {
+  if (pages.some(isRecognitionUnfinished)) {
     return { kind: 'recognizing', label: 'Reading…', description: 'Reading the text…' };
   }
   if (pages.some(({ ocrStatus }) => ocrStatus === 'failed')) {

@@ -89,6 +89,10 @@ export function getNextUpdateTime(item: LibraryItem): number {
   return Math.max(Date.now(), item.updatedAt + 1);
 }
 
+export function isRecognitionUnfinished({ ocrStatus }: Worksheet): boolean {
+  return ocrStatus === 'pending' || ocrStatus === 'running';
+}
+
 /** A running recognition delivers its result to the original only, so a copy waits for its own. */
 export function getCopiedOcrStatus(ocrStatus: OcrStatus): OcrStatus {
   return ocrStatus === 'running' ? 'pending' : ocrStatus;

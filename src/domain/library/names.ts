@@ -13,7 +13,7 @@ export function normalizeName(text: string): string {
   return text.replace(/[\s\u200B]+/g, ' ').trim();
 }
 
-function truncateName(name: string, maxLength: number): string {
+export function truncateName(name: string, maxLength: number): string {
   // Slicing can split a surrogate pair.
   return name
     .slice(0, maxLength)

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { Collections } from '../../domain/browsing/collections';
 import { isReadableItem } from '../../domain/browsing/getItemStatus';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { EmptyCollectionView } from './EmptyCollectionView';
 import { ContinueCard } from './folders/ContinueCard';
 import { FolderList } from './folders/FolderList';
@@ -15,7 +16,6 @@ import { AddMenu } from './headerMenus';
 import { NarrowLibraryLayout } from './NarrowLibraryLayout';
 import { NewWorksheetButton } from './NewWorksheetButton';
 import type { SearchQuery } from './search/useSearchQuery';
-import { useAppNavigation } from './useAppNavigation';
 
 interface LibraryOverviewProps {
   collections: Collections;

@@ -6,14 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton } from '../../components/ActionButton';
-import { LabeledSlider } from '../../components/LabeledSlider';
 import { ListRow } from '../../components/ListRow';
-import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '../../domain/preferences/settings';
 import { formatSpeechRate } from '../../domain/speech/formatSpeechRate';
 import { useStores } from '../../hooks/useDependencies';
 import { SPACING } from '../../theme/metrics';
+import { SpeechRateSlider } from '../SpeechRateSlider';
 
-const SPEECH_RATE_STEP = 0.1;
 const SAMPLE_TEXT = 'This is how fast your worksheets are read aloud.';
 
 export function SpeechRateControl(): ReactElement {
@@ -23,23 +21,13 @@ export function SpeechRateControl(): ReactElement {
   useFocusEffect(useCallback(() => () => speechStore.getState().stopSpeech(), [speechStore]));
 
   function speakSample(): void {
-    void speechStore.getState().speakText(SAMPLE_TEXT);
+    speechStore.getState().speakText(SAMPLE_TEXT);
   }
 
   return (
     <View>
       <ListRow title="Reading speed" icon={Gauge} value={formatSpeechRate(speechRate)} />
-      <LabeledSlider
-        label="Reading speed"
-        value={speechRate}
-        minimumValue={MIN_SPEECH_RATE}
-        maximumValue={MAX_SPEECH_RATE}
-        step={SPEECH_RATE_STEP}
-        decrementLabel="Slower"
-        incrementLabel="Faster"
-        onValueChange={(value) => settingsStore.getState().updateSettings({ speechRate: value })}
-        style={styles.slider}
-      />
+      <SpeechRateSlider style={styles.slider} />
       <ActionButton
         label="Hear a sample"
         icon={Volume2}

@@ -11,6 +11,7 @@ import { FloatingBar } from '../../../components/FloatingBar';
 import { computeAnswerProgress } from '../../../domain/answers/computeAnswerProgress';
 import { formatCount } from '../../../domain/formatting/formatCount';
 import type { AnswerProgress } from '../../../domain/library/types';
+import { isRecognitionUnfinished } from '../../../domain/library/items';
 import { getVisibleCenter } from '../../../domain/viewport/viewportNavigation';
 import { useCurrentItem, useCurrentWorksheet } from '../../../hooks/useCurrentPage';
 import { useStores } from '../../../hooks/useDependencies';
@@ -63,9 +64,8 @@ function MessageBar({ title, detail, isSuccess = false, children }: MessageBarPr
 /** Its button starts a box for users who cannot aim a tap, such as those with a screen reader. */
 function FreeTextBar(): ReactElement {
   const { settledTransform, layout } = useViewport();
-  const { ocrStatus } = useCurrentWorksheet();
   const addTextBox = useTextEditing((state) => state.addTextBox);
-  const isDetecting = ocrStatus === 'pending' || ocrStatus === 'running';
+  const isDetecting = isRecognitionUnfinished(useCurrentWorksheet());
   return (
     <MessageBar
       title="Tap the page to type"

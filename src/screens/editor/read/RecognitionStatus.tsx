@@ -5,10 +5,10 @@ import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { ActionButton } from '../../../components/ActionButton';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { isRecognitionUnfinished } from '../../../domain/library/items';
 import { useCurrentWorksheet } from '../../../hooks/useCurrentPage';
 import { useServices, useStores } from '../../../hooks/useDependencies';
-import { describeSaveError } from '../../../stores/describeSaveError';
+import { useSaveAction } from '../../../hooks/useSaveAction';
 import { FloatingCard } from './FloatingCard';
 
 const RUNNING_TITLE = 'Finding the text…';
@@ -20,13 +20,9 @@ function RunningCard(): ReactElement {
 }
 
 function FailureCard({ worksheetId }: { worksheetId: string }): ReactElement {
-  const { notifier } = useServices();
   const { recognitionStore } = useStores();
-  const { runAction: retryRecognition, isRunning } = useAsyncAction(() =>
-    recognitionStore
-      .getState()
-      .retryRecognition(worksheetId)
-      .catch((error: unknown) => notifier.displayToast(describeSaveError(error))),
+  const { runAction: retryRecognition, isRunning } = useSaveAction(() =>
+    recognitionStore.getState().retryRecognition(worksheetId),
   );
   return (
     <FloatingCard
@@ -43,12 +39,14 @@ function FailureCard({ worksheetId }: { worksheetId: string }): ReactElement {
 /** Says why the current page has no text to read aloud. */
 export function RecognitionStatus(): ReactElement {
   const { recognitionStore } = useStores();
-  const { id, ocrStatus } = useCurrentWorksheet();
-  const hasUnsavedFailure = useStore(recognitionStore, (state) => state.unsavedFailureIds.includes(id));
-  if (ocrStatus === 'failed' || hasUnsavedFailure) {
-    return <FailureCard worksheetId={id} />;
+  const worksheet = useCurrentWorksheet();
+  const hasUnsavedFailure = useStore(recognitionStore, (state) =>
+    state.unsavedFailureIds.includes(worksheet.id),
+  );
+  if (worksheet.ocrStatus === 'failed' || hasUnsavedFailure) {
+    return <FailureCard worksheetId={worksheet.id} />;
   }
-  if (ocrStatus === 'pending' || ocrStatus === 'running') {
+  if (isRecognitionUnfinished(worksheet)) {
     return <RunningCard />;
   }
   return (

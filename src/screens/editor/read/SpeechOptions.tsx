@@ -2,10 +2,9 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { LabeledSlider } from '../../../components/LabeledSlider';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '../../../domain/preferences/settings';
 import { useStores } from '../../../hooks/useDependencies';
+import { SpeechRateSlider } from '../../SpeechRateSlider';
 import { FloatingCard } from './FloatingCard';
 import { usePageLanguage } from './usePageLanguage';
 
@@ -29,17 +28,7 @@ export function SpeechOptions(): ReactElement {
       title="Reading speed"
       message={speechRate === 1 ? 'Normal' : `${speechRate < 1 ? 'Slower' : 'Faster'} than normal`}
     >
-      <LabeledSlider
-        label="Reading speed"
-        value={speechRate}
-        minimumValue={MIN_SPEECH_RATE}
-        maximumValue={MAX_SPEECH_RATE}
-        step={0.1}
-        decrementLabel="Slower"
-        incrementLabel="Faster"
-        onValueChange={(value) => settingsStore.getState().updateSettings({ speechRate: value })}
-        onChangeEnd={restartSpeech}
-      />
+      <SpeechRateSlider onChangeEnd={restartSpeech} />
       {language && isAccepted !== undefined && (
         <SwitchRow title={`Read in ${language.name}`} value={isAccepted} onValueChange={setIsAccepted} />
       )}

@@ -5,7 +5,7 @@ import { getLanguageCode } from '../../../domain/speech/getLanguageCode';
 import { findLanguage, findLanguageChoicePage, type Language } from '../../../domain/speech/languages';
 import { useCurrentContent, useCurrentItem, useCurrentWorksheet } from '../../../hooks/useCurrentPage';
 import { useServices, useStores } from '../../../hooks/useDependencies';
-import { describeSaveError } from '../../../stores/describeSaveError';
+import { useSaveAction } from '../../../hooks/useSaveAction';
 
 interface PageLanguage {
   /** The language other than the device's that the page is read in or appears to be in. */
@@ -16,7 +16,7 @@ interface PageLanguage {
 }
 
 export function usePageLanguage(): PageLanguage {
-  const { localeProvider, notifier } = useServices();
+  const { localeProvider } = useServices();
   const { libraryStore } = useStores();
   const worksheet = useCurrentWorksheet();
   const { id, speechLanguage } = findLanguageChoicePage(useCurrentItem()) ?? worksheet;
@@ -28,12 +28,11 @@ export function usePageLanguage(): PageLanguage {
     [isAccepted, speechLanguage, textBlocks, deviceLanguageCode],
   );
 
-  function setIsAccepted(isNowAccepted: boolean): void {
+  const { runAction: setIsAccepted } = useSaveAction((isNowAccepted: boolean) =>
     libraryStore
       .getState()
-      .updateWorksheet(id, { speechLanguage: isNowAccepted ? language?.code : deviceLanguageCode })
-      .catch((error: unknown) => notifier.displayToast(describeSaveError(error)));
-  }
+      .updateWorksheet(id, { speechLanguage: isNowAccepted ? language?.code : deviceLanguageCode }),
+  );
 
   return { language, isAccepted, setIsAccepted };
 }

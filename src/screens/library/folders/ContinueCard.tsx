@@ -7,11 +7,11 @@ import { Badge } from '../../../components/Badge';
 import { PressableOpacity } from '../../../components/PressableOpacity';
 import { getItemStatus } from '../../../domain/browsing/getItemStatus';
 import type { LibraryItem } from '../../../domain/library/types';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { ICON_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
 import { ItemThumbnail } from '../ItemThumbnail';
 import { STATUS_BADGE_PROPS } from '../statusBadges';
-import { useAppNavigation } from '../useAppNavigation';
 
 export function ContinueCard({ item }: { item: LibraryItem }): ReactElement {
   const palette = usePalette();

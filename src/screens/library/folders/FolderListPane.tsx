@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMark } from '../../../components/AppMark';
 import { AppText } from '../../../components/AppText';
 import type { Collections } from '../../../domain/browsing/collections';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { MAX_TOOLBAR_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
-import { useAppNavigation } from '../useAppNavigation';
 import { FolderList } from './FolderList';
 import { PlainRowButton } from './PlainRowButton';
 

@@ -10,6 +10,7 @@ import { formatCardDate, formatLastUpdate } from '../../../domain/browsing/dateL
 import { getItemStatus } from '../../../domain/browsing/getItemStatus';
 import { formatCount } from '../../../domain/formatting/formatCount';
 import type { LibraryItem } from '../../../domain/library/types';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../../theme/metrics';
 import { LIGHT_PALETTE } from '../../../theme/palette';
 import { PaletteContext, usePalette } from '../../../theme/paletteContext';
@@ -18,7 +19,6 @@ import { buildAccessibilityActionProps, buildItemActions } from '../menuActions'
 import { useOpenModal } from '../modals/modalContext';
 import { STATUS_BADGE_PROPS } from '../statusBadges';
 import { SwipeToDelete } from '../SwipeToDelete';
-import { useAppNavigation } from '../useAppNavigation';
 
 const CARD_PADDING = SPACING.sm;
 /** The proportions of Letter paper. */
