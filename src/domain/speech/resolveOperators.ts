@@ -14,8 +14,9 @@ const VARIABLE_X = /(?:^|[(=+−–-]) ?x(?!\p{L})|\dx ?(?:$|[)=+−–²³-])/u
 /** The numbers after these words are a range or a label, as in "pages 12 - 15" and "Unit 3 - 2D shapes". */
 const NUMBERED_NOUN_END =
   /\b(?:pp?\.|(?:page|question|problem|exercise|line|chapter|unit|lesson|step|week|grade|year|age)s?) \d+ ?$/i;
-/** Two years, two times of day, or the blanks of a date. */
-const DATE_OR_TIME_PAIR = /\b(?:1\d|20)\d\d - (?:1\d|20)\d\d\b|:\d\d(?: ?[ap]m)? - \d\d?:|_ - _/;
+const YEAR_PAIR = /\b(1\d{3}|20\d\d) - (1\d{3}|20\d\d)\b/;
+const TIME_PAIR = /:\d\d(?: ?[ap]m)? - \d\d?:/;
+const DATE_BLANK_PAIR = /_ - _/;
 /** The patterns above span at most this many words on either side of a symbol. */
 const CONTEXT_WORD_COUNT = 2;
 
@@ -51,6 +52,11 @@ function isBetweenOperands({ before, after }: SymbolContext): boolean {
   return OPERAND_END.test(before) && NUMBER_START.test(after);
 }
 
+function isDateOrPeriod(text: string): boolean {
+  const years = YEAR_PAIR.exec(text);
+  return years ? Number(years[1]) < Number(years[2]) : TIME_PAIR.test(text) || DATE_BLANK_PAIR.test(text);
+}
+
 function isMinusSign(context: SymbolContext): boolean {
   const { before, after, isFormula } = context;
   if (NUMBERED_NOUN_END.test(before)) {
@@ -60,7 +66,7 @@ function isMinusSign(context: SymbolContext): boolean {
     const isBullet = after.startsWith(' ') && !OPERAND_END.test(before);
     return !isBullet && (NUMBER_START.test(after) || VARIABLE_START.test(after));
   }
-  return isSpaced(context) && isBetweenOperands(context) && !DATE_OR_TIME_PAIR.test(`${before}-${after}`);
+  return isSpaced(context) && isBetweenOperands(context) && !isDateOrPeriod(`${before}-${after}`);
 }
 
 function resolveSymbol(symbol: string, context: SymbolContext): string {

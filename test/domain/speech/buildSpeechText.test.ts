@@ -72,6 +72,7 @@ test.each([
   ['12 : 4 = ___', '12 divided by 4 equals blank'],
   ['7 < 9', '7 is less than 9'],
   ['Work out 5 - 12.', 'Work out 5 minus 12.'],
+  ['2000 - 1500', '2000 minus 1500'],
   ['x - 3 = 5', 'x minus 3 equals 5'],
   ['5-x=2', '5 minus x equals 2'],
   ['y = -2x + 1', 'y equals minus 2x plus 1'],
