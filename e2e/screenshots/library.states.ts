@@ -140,6 +140,12 @@ defineScreenState('folder-rename-suggestion', async (page) => {
   await getButton(page, /^Use “/).waitFor();
 });
 
+defineScreenState('folder-export', async (page) => {
+  await openItemActions(page);
+  await tapButton(page, 'Export as PDF');
+  await getButton(page, 'Create PDF').waitFor();
+});
+
 defineScreenState('folder-recognition-running', (page) => captureWorksheet(page, 'pending'));
 
 defineScreenState('folder-recognition-failed', (page) => captureWorksheet(page, 'error'));

@@ -5,15 +5,12 @@ import { createTestStores } from '../support/createTestStores';
 import { createFakeTextRecognizer } from '../support/fakeTextRecognizer';
 import { createInMemoryStorage } from '../support/inMemoryStorage';
 import { buildPrintedPage, recognizeRows } from '../support/printedPage';
+import { settlePromises } from '../support/settlePromises';
 import { buildTextBox } from '../support/textFixtures';
 
 const PAGE_ROWS = ['The ________ warms the water.'];
 const BLOCKS = recognizeRows(PAGE_ROWS);
 const PAGE_TEXT = 'The warms the water.';
-
-function settlePromises() {
-  return jest.advanceTimersByTimeAsync(0);
-}
 
 async function launchApp(services: TestServices) {
   const stores = createTestStores(services);

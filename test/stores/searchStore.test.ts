@@ -2,6 +2,7 @@ import { EMPTY_CONTENT } from '../../src/domain/content/types';
 import { INDEX_BATCH_SIZE, type SearchStore } from '../../src/stores/searchStore';
 import { createTestItem, readSampleContent } from '../support/createTestItem';
 import { createTestStores } from '../support/createTestStores';
+import { buildTextBox } from '../support/textFixtures';
 
 async function createStoresWithItem() {
   const stores = createTestStores();
@@ -53,19 +54,7 @@ test('finds an answer that was typed after the index was built', async () => {
 
   await contentStore.getState().updateContent(worksheetId, () => ({
     ...EMPTY_CONTENT,
-    textBoxes: [
-      {
-        id: 'box-1',
-        worksheetId,
-        x: 0,
-        y: 0,
-        width: 400,
-        text: 'Sublimation',
-        fontSize: 15,
-        color: 'blue',
-        z: 0,
-      },
-    ],
+    textBoxes: [buildTextBox({ text: 'Sublimation' })],
   }));
 
   expect(await searchTitles(searchStore, 'sublimation')).toEqual(['Homework']);

@@ -6,14 +6,11 @@ import { createTestStores } from '../support/createTestStores';
 import { createFakeSpeechSynthesizer } from '../support/fakeSpeechSynthesizer';
 import { createFakeLocaleProvider } from '../support/fakeSystemServices';
 import { buildPrintedPage } from '../support/printedPage';
+import { settlePromises } from '../support/settlePromises';
 
 const ENGLISH_TEXT = 'Write the missing word in each sentence.';
 const SPANISH_TEXT = 'Mi abuela vive en una casa muy grande.';
 const CONTENT = buildPrintedPage([ENGLISH_TEXT, '', SPANISH_TEXT]);
-
-function settlePromises() {
-  return jest.advanceTimersByTimeAsync(0);
-}
 
 async function openPage(overrides: Partial<TestServices> = {}, speechLanguage?: string) {
   const services = createTestServices(overrides);
@@ -75,7 +72,7 @@ test('ends after one paragraph', async () => {
   expect(app.speechStore.getState().isSpeaking).toBe(false);
 });
 
-test('stops the current utterance before the next, and ignores its late events', async () => {
+test('ignores the late events of an utterance that was replaced', async () => {
   const app = await openPage();
   await app.speakParagraph(0);
   await app.speakParagraph(1);

@@ -128,10 +128,17 @@ describe('the playback bar', () => {
     const { synthesizer } = await openReadMode();
 
     await pressControl('button', 'Next paragraph');
-    expect(screen.getByRole('button', { name: 'Next paragraph' })).toBeDisabled();
     await pressControl('button', 'Previous paragraph');
 
     expect(synthesizer.spokenTexts).toEqual([SECOND_TEXT, FIRST_TEXT]);
+  });
+
+  test('Next is disabled at the last paragraph', async () => {
+    await openReadMode();
+
+    await pressControl('button', 'Next paragraph');
+
+    expect(screen.getByRole('button', { name: 'Next paragraph' })).toBeDisabled();
   });
 
   test('Replay repeats what was spoken last', async () => {

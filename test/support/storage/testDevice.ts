@@ -1,12 +1,13 @@
 import { strFromU8, strToU8 } from 'fflate';
 
-import type { Stroke, TextBox, WorksheetContent } from '../../../src/domain/content/types';
+import type { Stroke, WorksheetContent } from '../../../src/domain/content/types';
 import type { ToastMessage } from '../../../src/services/notifier';
 import { createDataStores } from '../../../src/stores/createDataStores';
 import type { StagedPage } from '../../../src/stores/libraryStore';
 import { createFakeImageManipulator, FAKE_IMAGE_SIZE } from '../fakeImageManipulator';
 import { createInMemoryFileStorage } from '../inMemoryFileStorage';
 import { createInMemoryStorage } from '../inMemoryStorage';
+import { buildTextBox } from '../textFixtures';
 
 const PICKED_FILE = { uri: 'file:///cache/DocumentPicker/picked.zip', fileName: 'picked.zip' };
 
@@ -119,17 +120,7 @@ export function appendTextBox(
   text: string,
 ): WorksheetContent {
   const z = content.textBoxes.length;
-  const textBox: TextBox = {
-    id: generateId(),
-    worksheetId,
-    x: 100,
-    y: 200,
-    width: 400,
-    text,
-    fontSize: 15,
-    color: 'blue',
-    z,
-  };
+  const textBox = buildTextBox({ id: generateId(), worksheetId, text, z });
   return { ...content, textBoxes: [...content.textBoxes, textBox] };
 }
 
