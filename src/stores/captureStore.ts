@@ -10,6 +10,7 @@ import {
 import { MAX_IMPORT_PAGE_COUNT } from '../domain/capture/importLimits';
 import type { DraftPage, PageAdjustments, PageDestination, PhotoOrigin } from '../domain/capture/types';
 import { formatCount } from '../domain/formatting/formatCount';
+import type { ToastMessage } from '../services/notifier';
 import type { Services } from '../services/services';
 import { createDraftPage } from './importing/createDraftPage';
 import { createPhotoRenderer } from './importing/createPhotoRenderer';
@@ -57,7 +58,10 @@ interface CaptureState extends CaptureDraft {
 
 export type CaptureStore = StoreApi<CaptureState>;
 
-type Dependencies = Pick<Services, 'fileStorage' | 'idGenerator' | 'imageManipulator' | 'imageProcessor'> & {
+type Dependencies = Pick<
+  Services,
+  'fileStorage' | 'idGenerator' | 'imageManipulator' | 'imageProcessor' | 'notifier'
+> & {
   libraryStore: LibraryStore;
 };
 
@@ -67,6 +71,12 @@ const EMPTY_DRAFT: CaptureDraft = {
   insertionIndex: 0,
   progress: null,
   failure: null,
+};
+
+const CROP_ONLY_MESSAGE: ToastMessage = {
+  kind: 'info',
+  title: "Couldn't straighten or clean up",
+  detail: 'The photo is only cropped. You can still work on it.',
 };
 
 function describeSkippedPhotos(errors: unknown[], hasOtherPages: boolean): ImportFailure | null {
@@ -79,7 +89,7 @@ function describeSkippedPhotos(errors: unknown[], hasOtherPages: boolean): Impor
 }
 
 export function createCaptureStore(dependencies: Dependencies): CaptureStore {
-  const { fileStorage, imageProcessor, libraryStore } = dependencies;
+  const { fileStorage, imageProcessor, libraryStore, notifier } = dependencies;
   let draftController = new AbortController();
 
   return createStore<CaptureState>((setState, getState) => {
@@ -195,7 +205,7 @@ export function createCaptureStore(dependencies: Dependencies): CaptureStore {
           return null;
         }
         const { signal } = draftController;
-        const renderPhoto = createPhotoRenderer(dependencies);
+        const renderPhoto = createPhotoRenderer(dependencies, () => notifier.displayToast(CROP_ONLY_MESSAGE));
         const stagedPages: StagedPage[] = [];
         try {
           for (const [index, page] of pages.entries()) {

@@ -188,6 +188,16 @@ describe('saving', () => {
     expect(getItems()[0].pages).toMatchObject([{ imageWidth: 500, imageHeight: 1000 }]);
   });
 
+  test('says once that the pages are only cropped when the image processor fails', async () => {
+    const { addTestPhotos, imageProcessor, notifier, savePages } = await createCapture();
+    jest.spyOn(imageProcessor, 'renderPhoto').mockRejectedValue(PROCESSOR_ERROR);
+    await addTestPhotos(100, 200);
+
+    await savePages(UNFILED);
+
+    expect(notifier.toasts).toMatchObject([{ title: "Couldn't straighten or clean up" }]);
+  });
+
   test('does not wait for a failed image processor on every page', async () => {
     const { addTestPhotos, imageProcessor, savePages } = await createCapture();
     const renderPhoto = jest.spyOn(imageProcessor, 'renderPhoto').mockRejectedValue(PROCESSOR_ERROR);

@@ -11,10 +11,10 @@ type RenderPhoto = (photo: ImageFile, adjustments: PageAdjustments) => Promise<I
  * Returns a function that applies adjustments to a photo. When the image processor fails, it only rotates
  * and crops to a rectangle, and does so from then on, so that a batch waits for one timeout at most.
  */
-export function createPhotoRenderer({
-  imageManipulator,
-  imageProcessor,
-}: Pick<Services, 'imageManipulator' | 'imageProcessor'>): RenderPhoto {
+export function createPhotoRenderer(
+  { imageManipulator, imageProcessor }: Pick<Services, 'imageManipulator' | 'imageProcessor'>,
+  onProcessorFailure?: () => void,
+): RenderPhoto {
   let hasProcessorFailed = false;
 
   function rotateAndCrop(
@@ -41,6 +41,7 @@ export function createPhotoRenderer({
         throw error;
       }
       hasProcessorFailed = true;
+      onProcessorFailure?.();
       return rotateAndCrop(photo, adjustments);
     }
   };
