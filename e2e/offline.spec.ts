@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { downloadPdf } from './support/downloadPdf';
 import { openApp, tapButton } from './support/navigation';
 import { test } from './support/previewTest';
+import { readSpokenTexts } from './support/readMode';
 
 const RECOGNITION_TIMEOUT_MS = 60_000;
 
@@ -25,9 +26,7 @@ test('captures, recognises, reads aloud and exports without a request that leave
   await tapButton(page, 'Use');
   await page.getByTestId('paragraph').first().waitFor({ timeout: RECOGNITION_TIMEOUT_MS });
   await tapButton(page, 'Play');
-  await expect
-    .poll(() => page.evaluate(() => globalThis.spokenTexts))
-    .toEqual([expect.stringContaining('Name')]);
+  await expect.poll(() => readSpokenTexts(page)).toEqual([expect.stringContaining('Name')]);
   await tapButton(page, 'Export');
   const { pages } = await downloadPdf(page);
 

@@ -11,6 +11,7 @@ import {
   buildTextPdf,
 } from './support/pdfFixtures';
 import { test } from './support/previewTest';
+import { readSpokenTexts } from './support/readMode';
 import { getElementPoint } from './support/touch';
 
 /** Any text that Read mode then shows has come from the PDF. */
@@ -41,7 +42,7 @@ test('the words of a rotated and cropped page are where they are shown', async (
 
   await page.touchscreen.tap(wordPoint.x, wordPoint.y);
 
-  await expect.poll(() => page.evaluate(() => globalThis.spokenTexts)).toEqual(['and']);
+  await expect.poll(() => readSpokenTexts(page)).toEqual(['and']);
   expect(await readEditorPage(page)).toMatchObject({ width: 3000, height: 1500 });
 });
 

@@ -11,38 +11,25 @@ import { buildPageHtml } from '../src/domain/export/buildPageHtml';
 import { computePaperSize, type PageSizeOption } from '../src/domain/export/paperSize';
 import { getPageMetrics } from '../src/domain/geometry/pageMetrics';
 import { layoutTextBox } from '../src/domain/text/layoutTextBox';
+import { buildPenStroke } from '../test/support/strokeFixtures';
+import { buildTextBox, LETTER_PAGE } from '../test/support/textFixtures';
 import { readPdfPages } from './support/readPdfPages';
 
 const FONT_BASE64 = readFileSync(require.resolve('../generated/inter-regular.ttf'), 'base64');
-const LETTER_PAGE = getPageMetrics({ imageWidth: 1530, imageHeight: 1980 });
 const ONE_POINT = LETTER_PAGE.pixelsPerPoint;
 
 function createTextBox(text: string): TextBox {
-  return {
-    id: 'box',
-    worksheetId: 'page',
-    x: 200,
-    y: 300,
-    width: 700,
-    text,
-    fontSize: 15,
-    color: 'blue',
-    z: 0,
-  };
+  return buildTextBox({ x: 200, y: 300, width: 700, text, fontSize: 15 });
 }
 
 function createStroke(tool: Stroke['tool']): Stroke {
   return {
-    id: 'stroke',
-    worksheetId: 'page',
-    tool,
-    color: 'red',
-    width: 8,
-    points: [
+    ...buildPenStroke([
       [100, 150],
       [1400, 1900],
-    ],
-    z: 0,
+    ]),
+    tool,
+    width: 8,
   };
 }
 

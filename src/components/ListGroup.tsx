@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/paletteContext';
 import { AppText } from './AppText';
+import { GroupedCellHeading } from './GroupedCell';
 
 interface ListGroupProps {
   heading?: string;
@@ -24,12 +25,8 @@ export function ListGroup({
   const rows = Children.toArray(children).filter(isValidElement);
   const separatorStyle = { marginLeft: separatorInset, backgroundColor: palette.rowSeparator };
   return (
-    <View style={styles.group}>
-      {heading !== undefined && (
-        <AppText role="heading" variant="caption" color="secondaryLabel" style={styles.heading}>
-          {heading}
-        </AppText>
-      )}
+    <View>
+      {heading !== undefined && <GroupedCellHeading text={heading} />}
       <View style={[styles.card, { backgroundColor: palette.surface }]}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
@@ -48,9 +45,7 @@ export function ListGroup({
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 6 },
-  heading: { paddingHorizontal: SPACING.md, textTransform: 'uppercase' },
   card: { borderRadius: RADIUS.card, overflow: 'hidden' },
   separator: { height: StyleSheet.hairlineWidth },
-  footer: { paddingHorizontal: SPACING.md },
+  footer: { paddingHorizontal: SPACING.md, paddingTop: 6 },
 });

@@ -6,6 +6,7 @@ import { MAX_IMPORT_PAGE_COUNT } from '../domain/capture/importLimits';
 import type { ImageFile, PageDestination } from '../domain/capture/types';
 import { buildTitleFromFileName } from '../domain/pdfImport/buildTitleFromFileName';
 import { listPageNumbers, needsPageSelection } from '../domain/pdfImport/pageSelection';
+import { ignoreError } from '../persistence/ignoreError';
 import type { PickedFile } from '../services/filePicker';
 import type { PdfDocument } from '../services/imageProcessor';
 import type { Services } from '../services/services';
@@ -176,7 +177,7 @@ export function createPdfImportStore(dependencies: Dependencies): PdfImportStore
 
       // A page without a thumbnail can still be selected, and importing it reports the cause.
       loadThumbnail: (pageNumber, signal) =>
-        runThumbnailTask(() => renderThumbnail(pageNumber, signal)).catch(() => {}),
+        runThumbnailTask(() => renderThumbnail(pageNumber, signal)).catch(ignoreError),
 
       selectPages(selectedPageNumbers) {
         const isOverLimit = selectedPageNumbers.length > MAX_IMPORT_PAGE_COUNT;

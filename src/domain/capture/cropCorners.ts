@@ -1,5 +1,5 @@
 import { clampValue } from '../geometry/clampValue';
-import { getBoundingRect } from '../geometry/rects';
+import { getPointBounds } from '../geometry/rects';
 import type { ImageRect, Quadrilateral, Size } from '../geometry/types';
 import type { CropCorners, NormalizedPoint } from './types';
 
@@ -41,9 +41,7 @@ export function rotateCorners(corners: CropCorners, quarterTurnCount: number): C
 
 /** Returns the rectangle of whole pixels that encloses `corners` in an image of `size`. */
 export function getCropRect(corners: CropCorners, size: Size): ImageRect {
-  return getBoundingRect(
-    scaleCorners(corners, size).map(([x, y]) => ({ x: Math.round(x), y: Math.round(y), w: 0, h: 0 })),
-  );
+  return getPointBounds(scaleCorners(corners, size).map(([x, y]) => [Math.round(x), Math.round(y)]));
 }
 
 /** Distances are measured on an image of `size`, because normalized units differ between the axes. */

@@ -1,6 +1,5 @@
-import { getRectCenter } from '../geometry/rects';
+import { getPointBounds, getRectCenter } from '../geometry/rects';
 import type { ImagePoint, ImageRect } from '../geometry/types';
-import { getPointBounds } from './strokeGeometry';
 
 /** A stroke is a loop when the gap between its ends is under this fraction of its length: 2/3 of a circle. */
 const MAX_LOOP_GAP_RATIO = 0.42;

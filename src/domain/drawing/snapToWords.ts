@@ -1,7 +1,7 @@
 import type { TextBlock } from '../content/types';
-import { getBoundingRect, getHorizontalOverlap, getRectCenter } from '../geometry/rects';
+import { getBoundingRect, getHorizontalOverlap, getPointBounds, getRectCenter } from '../geometry/rects';
 import type { ImagePoint } from '../geometry/types';
-import { getPointBounds, type ImageSegment } from './strokeGeometry';
+import type { ImageSegment } from './strokeGeometry';
 
 /** A word is included once the stroke spans this fraction of its width. */
 const MIN_WORD_COVERAGE = 0.4;

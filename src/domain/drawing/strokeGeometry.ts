@@ -1,20 +1,7 @@
 import { clampValue } from '../geometry/clampValue';
-import type { ImagePoint, ImageRect } from '../geometry/types';
+import type { ImagePoint } from '../geometry/types';
 
 export type ImageSegment = [start: ImagePoint, end: ImagePoint];
-
-/** Returns the smallest rectangle that contains all of `points`, which must not be empty. */
-export function getPointBounds(points: readonly ImagePoint[]): ImageRect {
-  let [left, top] = points[0];
-  let [right, bottom] = points[0];
-  for (const point of points) {
-    left = Math.min(left, point[0]);
-    right = Math.max(right, point[0]);
-    top = Math.min(top, point[1]);
-    bottom = Math.max(bottom, point[1]);
-  }
-  return { x: left, y: top, w: right - left, h: bottom - top };
-}
 
 export function getDistanceToSegment([x, y]: ImagePoint, [start, end]: ImageSegment): number {
   const deltaX = end[0] - start[0];

@@ -1,9 +1,9 @@
 import RBush, { type BBox } from 'rbush';
 
 import type { Stroke } from '../content/types';
-import { expandRect } from '../geometry/rects';
+import { expandRect, getPointBounds } from '../geometry/rects';
 import type { ImageRect } from '../geometry/types';
-import { getDistanceBetweenSegments, getPointBounds, type ImageSegment } from './strokeGeometry';
+import { getDistanceBetweenSegments, type ImageSegment } from './strokeGeometry';
 
 interface StrokeEntry extends BBox {
   stroke: Stroke;

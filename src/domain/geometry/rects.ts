@@ -13,6 +13,19 @@ export function getBoundingRect(rects: readonly ImageRect[]): ImageRect {
   return { x: left, y: top, w: right - left, h: bottom - top };
 }
 
+/** Returns the smallest rectangle that contains all of `points`, which must not be empty. */
+export function getPointBounds(points: readonly ImagePoint[]): ImageRect {
+  let [left, top] = points[0];
+  let [right, bottom] = points[0];
+  for (const point of points) {
+    left = Math.min(left, point[0]);
+    right = Math.max(right, point[0]);
+    top = Math.min(top, point[1]);
+    bottom = Math.max(bottom, point[1]);
+  }
+  return { x: left, y: top, w: right - left, h: bottom - top };
+}
+
 export function expandRect(rect: ImageRect, margin: number): ImageRect {
   'worklet';
   return { x: rect.x - margin, y: rect.y - margin, w: rect.w + 2 * margin, h: rect.h + 2 * margin };

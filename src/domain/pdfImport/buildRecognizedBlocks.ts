@@ -6,8 +6,9 @@ import {
   getVerticalOverlap,
 } from '../geometry/rects';
 import type { Size } from '../geometry/types';
+import { isSameRow, splitIntoRuns } from '../recognition/rows';
 import type { RecognizedBlock, RecognizedLine, RecognizedWord } from '../recognition/types';
-import { isOnSameLine, splitRunsIntoWords } from './splitRunsIntoWords';
+import { splitRunsIntoWords } from './splitRunsIntoWords';
 import type { PdfTextRun } from './types';
 
 /** In line heights. A wider gap separates columns or table cells, or is a blank. */
@@ -17,23 +18,8 @@ const MAX_LINE_GAP = 0.7;
 /** A larger change of line height separates a heading from its text. */
 const MAX_LINE_HEIGHT_RATIO = 1.15;
 
-function groupConsecutive<Item>(
-  items: Item[],
-  isSameGroup: (previous: Item, next: Item) => boolean,
-): Item[][] {
-  const groups: Item[][] = [];
-  items.forEach((item, index) => {
-    if (index > 0 && isSameGroup(items[index - 1], item)) {
-      groups[groups.length - 1].push(item);
-    } else {
-      groups.push([item]);
-    }
-  });
-  return groups;
-}
-
 function isSameLine(previous: RecognizedWord, next: RecognizedWord): boolean {
-  return isOnSameLine(previous, next) && -getHorizontalOverlap(previous, next) <= previous.h * MAX_WORD_GAP;
+  return isSameRow(previous, next) && -getHorizontalOverlap(previous, next) <= previous.h * MAX_WORD_GAP;
 }
 
 function isSameBlock(previous: RecognizedLine, next: RecognizedLine): boolean {
@@ -55,9 +41,14 @@ export function buildRecognizedBlocks(textRuns: PdfTextRun[], pageSize: Size): R
   const visibleWords = splitRunsIntoWords(textRuns.filter((run) => run.isUpright)).filter(
     (word) => getDistanceToRect(getRectCenter(word), pageRect) === 0,
   );
-  const pageLines = groupConsecutive(visibleWords, isSameLine).map((words) => ({
-    ...joinParts(words, ' '),
-    words,
+  const pageLines = splitIntoRuns(visibleWords, (previous, next) => !isSameLine(previous, next)).map(
+    (words) => ({
+      ...joinParts(words, ' '),
+      words,
+    }),
+  );
+  return splitIntoRuns(pageLines, (previous, next) => !isSameBlock(previous, next)).map((lines) => ({
+    ...joinParts(lines, '\n'),
+    lines,
   }));
-  return groupConsecutive(pageLines, isSameBlock).map((lines) => ({ ...joinParts(lines, '\n'), lines }));
 }

@@ -1,5 +1,6 @@
-import { getBoundingRect, getHorizontalOverlap, getVerticalOverlap } from '../geometry/rects';
+import { getBoundingRect, getHorizontalOverlap } from '../geometry/rects';
 import type { ImageRect } from '../geometry/types';
+import { isSameRow } from '../recognition/rows';
 import type { RecognizedWord } from '../recognition/types';
 import type { PdfTextRun } from './types';
 
@@ -10,10 +11,6 @@ const DESCENT_EMS = 0.22;
 const DEFAULT_SPACE_WIDTH_RATIO = 0.6;
 /** Wider than kerning and narrower than a space. */
 const MAX_GAP_IN_WORD_EMS = 0.15;
-
-export function isOnSameLine(first: ImageRect, second: ImageRect): boolean {
-  return getVerticalOverlap(first, second) > Math.min(first.h, second.h) / 2;
-}
 
 /** Returns the distance from the start of the run to each UTF-16 index of its text, and to its end. */
 function computeCharacterOffsets({ text, width, glyphWidths }: PdfTextRun): number[] {
@@ -44,8 +41,7 @@ function splitRun(run: PdfTextRun): { word: RecognizedWord; isAtRunStart: boolea
 
 function areTouching(first: ImageRect, second: ImageRect): boolean {
   return (
-    isOnSameLine(first, second) &&
-    Math.abs(getHorizontalOverlap(first, second)) < second.h * MAX_GAP_IN_WORD_EMS
+    isSameRow(first, second) && Math.abs(getHorizontalOverlap(first, second)) < second.h * MAX_GAP_IN_WORD_EMS
   );
 }
 

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/paletteContext';
+import { useIsLandscape } from '../../theme/useIsLandscape';
 
 interface CaptureLayoutProps {
   title: string;
@@ -15,11 +16,6 @@ interface CaptureLayoutProps {
   /** Shown at the bottom, or on the right edge in landscape. */
   controls?: ReactNode;
   children?: ReactNode;
-}
-
-export function useIsLandscape(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width > height;
 }
 
 export function CaptureLayout({

@@ -6,7 +6,7 @@ import { PressableOpacity } from '../../../components/PressableOpacity';
 import { ToolbarButton } from '../../../components/ToolbarButton';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { FIXED_WHITE } from '../../../theme/palette';
-import { useIsLandscape } from '../CaptureLayout';
+import { useIsLandscape } from '../../../theme/useIsLandscape';
 
 interface CameraAction {
   icon: LucideIcon;

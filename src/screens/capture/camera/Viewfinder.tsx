@@ -9,7 +9,7 @@ import type { Size } from '../../../domain/geometry/types';
 import { SPACING } from '../../../theme/metrics';
 import { FIXED_WHITE } from '../../../theme/palette';
 import { usePalette } from '../../../theme/paletteContext';
-import { useIsLandscape } from '../CaptureLayout';
+import { useIsLandscape } from '../../../theme/useIsLandscape';
 import { FittedFrame } from '../FittedFrame';
 
 const PORTRAIT_PHOTO_SHAPE: Size = { width: 3, height: 4 };

@@ -10,7 +10,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { ToolbarButton } from '../../../components/ToolbarButton';
 import { useStores } from '../../../hooks/useDependencies';
 import { SPACING } from '../../../theme/metrics';
-import { useIsLandscape } from '../CaptureLayout';
+import { useIsLandscape } from '../../../theme/useIsLandscape';
 
 interface ReviewControlsProps {
   isCropping: boolean;
