@@ -3,16 +3,12 @@ import { areSameStrokes } from '../drawing/areSameStrokes';
 
 /**
  * What the user has added to a page. It shares its arrays with the content. Of `answerFields` only
- * `isChecked` and `isDismissed` count, and a text box counts only once it has text.
+ * `isChecked` and `isDismissed` count.
  */
 export type AnnotationSnapshot = Pick<WorksheetContent, 'textBoxes' | 'strokes' | 'answerFields'>;
 
 export function takeSnapshot({ textBoxes, strokes, answerFields }: WorksheetContent): AnnotationSnapshot {
   return { textBoxes, strokes, answerFields };
-}
-
-function hasText(textBox: TextBox): boolean {
-  return textBox.text.trim() !== '';
 }
 
 function areTextBoxesEqual(first: TextBox, second: TextBox): boolean {
@@ -24,11 +20,9 @@ function areTextBoxesEqual(first: TextBox, second: TextBox): boolean {
 }
 
 function haveEqualTextBoxes(first: AnnotationSnapshot, second: AnnotationSnapshot): boolean {
-  const firstBoxes = first.textBoxes.filter(hasText);
-  const secondBoxes = second.textBoxes.filter(hasText);
   return (
-    firstBoxes.length === secondBoxes.length &&
-    firstBoxes.every((textBox, index) => areTextBoxesEqual(textBox, secondBoxes[index]))
+    first.textBoxes.length === second.textBoxes.length &&
+    first.textBoxes.every((textBox, index) => areTextBoxesEqual(textBox, second.textBoxes[index]))
   );
 }
 
@@ -60,7 +54,7 @@ export function restoreSnapshot(content: WorksheetContent, snapshot: AnnotationS
   return {
     ...content,
     strokes: snapshot.strokes,
-    textBoxes: snapshot.textBoxes.filter(hasText),
+    textBoxes: snapshot.textBoxes,
     answerFields: copyFieldFlags(content.answerFields, snapshot.answerFields),
   };
 }
