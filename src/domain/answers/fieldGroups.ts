@@ -42,7 +42,7 @@ export function findFieldGroup(content: PrintedContent, fieldId: string | undefi
 }
 
 /** A free box also answers the field that it starts in, for example one typed before detection finished. */
-export function isAnswerToGroup(textBox: TextBox, group: FieldGroup): boolean {
+function isAnswerToGroup(textBox: TextBox, group: FieldGroup): boolean {
   if (textBox.fieldId !== undefined) {
     return group.fields.some((field) => field.id === textBox.fieldId);
   }
@@ -53,6 +53,11 @@ export function isAnswerToGroup(textBox: TextBox, group: FieldGroup): boolean {
 
 export function findAnswerTextBox(group: FieldGroup, textBoxes: readonly TextBox[]): TextBox | undefined {
   return textBoxes.find((textBox) => isAnswerToGroup(textBox, group));
+}
+
+/** `lineHeight` is that of the answer, in image pixels. */
+export function holdsSingleLine(group: FieldGroup, lineHeight: number): boolean {
+  return group.kind === 'line' ? group.fields.length === 1 : group.h < 2 * lineHeight;
 }
 
 export function isGroupAnswered(group: FieldGroup, textBoxes: readonly TextBox[]): boolean {

@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import type { WorksheetContent } from '../../../src/domain/content/types';
+import { EMPTY_CONTENT, type WorksheetContent } from '../../../src/domain/content/types';
 import { getRectCenter } from '../../../src/domain/geometry/rects';
 import { readSampleContent } from '../../support/createTestItem';
 import { openEditor, pressControl } from '../../support/openEditor';
 import { tapPage } from '../../support/pageGestures';
+import { buildField } from '../../support/textFixtures';
 import { enterAnswer, getAnswerInput } from '../../support/typedAnswers';
 
 const WATER_CYCLE = readSampleContent('water-cycle', { answeredFieldCount: 4 });
@@ -88,6 +89,28 @@ test.each([
   await enterAnswer('rain\n');
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test.each([
+  { field: 'a small box moves on', h: 70, expectedLabel: 'Blank 2 of 2' },
+  { field: 'a tall box stays', h: 300, expectedLabel: 'Blank 1 of 2' },
+])('the Return key in $field', async ({ h, expectedLabel }) => {
+  const answerFields = [200, 800].map((y) => buildField('box', 200, y, 300, h));
+  const { tapField } = await openAnswering({ ...EMPTY_CONTENT, answerFields });
+  await tapField(0);
+  await enterAnswer('12');
+
+  await enterAnswer('12\n');
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('Review selects the first answer of a finished worksheet', async () => {
+  await openAnswering(readSampleContent('water-cycle', { answeredFieldCount: 9 }));
+
+  await pressControl('button', 'Review');
+
+  expect(screen.getByText('Blank 1 of 8')).toBeOnTheScreen();
 });
 
 test('"Not a blank" dismisses the field and moves on', async () => {

@@ -84,13 +84,18 @@ function FreeTextBar(): ReactElement {
 /** Says what to do next while nothing is selected. */
 export function AnswerSummaryBar(): ReactElement {
   const { answeredCount, totalCount } = useItemProgress();
+  const selectFirstAnswer = useTextEditing((state) => state.selectFirstAnswer);
   const selectFirstEmptyAnswer = useTextEditing((state) => state.selectFirstEmptyAnswer);
 
   if (totalCount === 0) {
     return <FreeTextBar />;
   }
   if (answeredCount === totalCount) {
-    return <MessageBar isSuccess title="Every blank is answered" detail="Tap Export to hand it in" />;
+    return (
+      <MessageBar isSuccess title="Every blank is answered" detail="Tap Export to hand it in">
+        <ActionButton label="Review" variant="tinted" shape="pill" onPress={selectFirstAnswer} />
+      </MessageBar>
+    );
   }
   const isStarted = answeredCount > 0;
   const emptyBlanks = formatCount(totalCount - answeredCount, 'blank');

@@ -2,6 +2,7 @@ import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, TextInput, type TextStyle } from 'react-native';
 
 import { useKeyboardHeight } from '../../../components/keyboardHeightContext';
+import { holdsSingleLine } from '../../../domain/answers/fieldGroups';
 import { INK_COLORS } from '../../../domain/content/inkColors';
 import type { TextBox } from '../../../domain/content/types';
 import { isRightToLeftText } from '../../../domain/text/layoutTextBox';
@@ -58,7 +59,8 @@ export const TextBoxInput = memo(function TextBoxInput(): ReactElement {
   }, [isKeyboardVisible, setIsTyping]);
 
   function handleChangeText(text: string): void {
-    const isSingleLineField = group?.kind === 'line' && group.fields.length === 1;
+    const isSingleLineField =
+      group && textBox && holdsSingleLine(group, getTextBoxMetrics(textBox, page.pixelsPerPoint).lineHeight);
     const isReturnKey = text === `${textBox?.text ?? ''}\n`;
     if (isReturnKey && (isSingleLineField || !textBox)) {
       void state.selectNextAnswer();
