@@ -17,6 +17,7 @@ import { hasSaveFailed, SAVE_FAILURE_TEXTS } from './saving/saveFailure';
 import { AnswerLayer } from './text/AnswerLayer';
 import { TextModeBars } from './text/TextModeBars';
 import { TextModeLayer } from './text/TextModeLayer';
+import { useTextEditing } from './text/useTextEditing';
 import { FitPageButton } from './viewport/FitPageButton';
 import { PageImage } from './viewport/PageImage';
 
@@ -47,6 +48,7 @@ export function EditorPage({
   const saveFailure = useStore(contentStore, ({ saveStatus }) =>
     hasSaveFailed(saveStatus) ? SAVE_FAILURE_TEXTS[saveStatus] : null,
   );
+  const hasSelection = useTextEditing((state) => state.position !== null);
   const { imageUri } = useCurrentWorksheet();
   const [failedImageUri, setFailedImageUri] = useState<string | null>(null);
   const isImageMissing = failedImageUri === imageUri;
@@ -62,7 +64,8 @@ export function EditorPage({
       <View onLayout={onTopBarLayout} style={[styles.bars, styles.topBars]}>
         {mode === 'draw' && isWideWindow && <DrawOptionsBar />}
       </View>
-      <FitPageButton />
+      {/* It could cover the selected answer. */}
+      {!hasSelection && <FitPageButton />}
       <View onLayout={onBottomBarLayout} style={[styles.bars, { bottom: bottomBarOffset }]}>
         {isImageMissing && (
           <FloatingNotice

@@ -3,12 +3,16 @@ import { useEffect } from 'react';
 import { getCaretRect } from '../../../domain/text/getCaretRect';
 import { useViewport } from '../viewport/viewportContext';
 import { useTextEditing } from './useTextEditing';
+import { useTypingZoom } from './useTypingZoom';
 
 /** About two printed lines. */
 const QUESTION_HEIGHT_POINTS = 32;
 
+/** About four printed words. */
+const QUESTION_WIDTH_POINTS = 130;
+
 /**
- * Keeps the selected field, the question above it and the caret clear of the keyboard and the bars.
+ * Keeps the selected field, the question before it and the caret clear of the keyboard and the bars.
  * It is a component so that following the caret renders nothing else.
  */
 export function SelectionScroller(): null {
@@ -17,12 +21,15 @@ export function SelectionScroller(): null {
   // A box that a drag selected is not revealed, because the page would move under the finger.
   const revealedGroup = isTyping || !textBox ? group : null;
 
+  useTypingZoom();
+
   useEffect(() => {
     if (revealedGroup) {
       const { x, y, w, h } = revealedGroup;
       const questionHeight = QUESTION_HEIGHT_POINTS * page.pixelsPerPoint;
+      const questionWidth = QUESTION_WIDTH_POINTS * page.pixelsPerPoint;
       revealRect({ x, y, w, h });
-      revealRect({ x, y: y - questionHeight, w, h: questionHeight });
+      revealRect({ x: x - questionWidth, y: y - questionHeight, w: questionWidth, h: questionHeight });
     }
   }, [revealedGroup, page, revealRect]);
 
