@@ -8,6 +8,7 @@ import type { Size } from '../../domain/geometry/types';
 import type { LibraryItem } from '../../domain/library/types';
 import { useStores } from '../../hooks/useDependencies';
 import { usePalette } from '../../theme/paletteContext';
+import { useIsShortWindow } from '../../theme/useIsShortWindow';
 import { useIsWideWindow } from '../../theme/useIsWideWindow';
 import { EditorModal, type EditorModalName } from './EditorModal';
 import { EditorPage } from './EditorPage';
@@ -16,6 +17,7 @@ import { EditorHeader } from './header/EditorHeader';
 import { PagePlaceholder } from './PagePlaceholder';
 import { UnsavedWorkGuard } from './saving/UnsavedWorkGuard';
 import { TextSidePanel } from './text/TextSidePanel';
+import { useHasSidePanel } from './text/useHasSidePanel';
 import { ViewportProvider } from './viewport/ViewportProvider';
 
 /** Arranges the header, the viewport and the bars, and measures what they leave for the page. */
@@ -23,6 +25,8 @@ export function EditorLayout({ item }: { item: LibraryItem }): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isWideWindow = useIsWideWindow();
+  const isShortWindow = useIsShortWindow();
+  const hasSidePanel = useHasSidePanel();
   const keyboardHeight = useKeyboardHeight();
   const { contentStore, editorStore } = useStores();
   const isTextMode = useStore(editorStore, (state) => state.mode === 'text');
@@ -65,7 +69,12 @@ export function EditorLayout({ item }: { item: LibraryItem }): ReactElement {
         topInset={topBarHeight}
         bottomInset={bottomBarOffset + bottomBarHeight}
       >
-        <EditorHeader item={item} pageIndex={pageIndex} onOpenModal={handleOpenModal} />
+        <EditorHeader
+          item={item}
+          pageIndex={pageIndex}
+          isCollapsed={isShortWindow && coveredHeight > 0}
+          onOpenModal={handleOpenModal}
+        />
         <View style={[styles.body, { marginLeft: insets.left, marginRight: insets.right }]}>
           <View testID="page-viewport" onLayout={handleViewportLayout} style={styles.viewport}>
             {isPageReady ? (
@@ -78,7 +87,7 @@ export function EditorLayout({ item }: { item: LibraryItem }): ReactElement {
               <PagePlaceholder unreadableWorksheetId={worksheet?.id} />
             )}
           </View>
-          {isPageReady && isWideWindow && isTextMode && <TextSidePanel />}
+          {isPageReady && hasSidePanel && isTextMode && <TextSidePanel />}
         </View>
       </ViewportProvider>
       {!isWideWindow && (

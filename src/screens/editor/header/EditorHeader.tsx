@@ -26,10 +26,12 @@ const INLINE_STEPPER_MIN_WIDTH = 1100;
 interface EditorHeaderProps {
   item: LibraryItem;
   pageIndex: number;
+  /** Leaves only the status bar's background, which gives the page the room above the keyboard. */
+  isCollapsed: boolean;
   onOpenModal: (modalName: EditorModalName) => void;
 }
 
-export function EditorHeader({ item, pageIndex, onOpenModal }: EditorHeaderProps): ReactElement {
+export function EditorHeader({ item, pageIndex, isCollapsed, onOpenModal }: EditorHeaderProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -48,6 +50,9 @@ export function EditorHeader({ item, pageIndex, onOpenModal }: EditorHeaderProps
     borderColor: palette.rowSeparator,
     backgroundColor: palette.surface,
   };
+  if (isCollapsed) {
+    return <View style={frameStyle} />;
+  }
   return (
     <View style={[styles.frame, frameStyle]}>
       <View style={[styles.row, isWideWindow && styles.wideRow]}>

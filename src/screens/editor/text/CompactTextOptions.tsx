@@ -14,6 +14,7 @@ import { ToolbarButton } from '../../../components/ToolbarButton';
 import { useStores } from '../../../hooks/useDependencies';
 import { MIN_TOUCH_TARGET, SPACING } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
+import { useIsShortWindow } from '../../../theme/useIsShortWindow';
 import { ReadQuestionsSwitch } from '../answering/ReadQuestionsSwitch';
 import { FrameButtons } from './FrameButtons';
 import { SymbolRow } from './SymbolRow';
@@ -55,17 +56,32 @@ function OptionsPanel(): ReactElement {
 const PANELS = [
   { label: 'Style', icon: ALargeSmall, content: <StylePanel /> },
   { label: 'Symbols', icon: Radical, content: <SymbolRow columnCount={7} /> },
-  { label: 'Options', icon: Ellipsis, content: <OptionsPanel /> },
+  { label: 'Options', icon: Ellipsis, content: <OptionsPanel />, isTall: true },
 ];
+
+type Panel = (typeof PANELS)[number];
 
 /** The options of the selection in a narrow window: one row of buttons, three of which open a panel above it. */
 export function CompactTextOptions(): ReactElement {
-  const { dismissField, deleteTextBox, clearSelection } = useStores().textEditingStore.getState();
+  const { dismissField, deleteTextBox, clearSelection, setIsTyping } =
+    useStores().textEditingStore.getState();
   const palette = usePalette();
-  const [openPanel, setOpenPanel] = useState<(typeof PANELS)[number] | null>(null);
+  const isShortWindow = useIsShortWindow();
+  const [selectedPanel, setSelectedPanel] = useState<Panel | null>(null);
+  const isTyping = useTextEditing((state) => state.isTyping);
   const hasTextBox = useTextEditing((state) => state.textBox !== null);
   const hasField = useTextEditing((state) => state.group !== null);
   const hasTypedText = useHasTypedText();
+  // A short window has room for a tall panel or the keyboard, but not for both.
+  const openPanel = isShortWindow && isTyping && selectedPanel?.isTall ? null : selectedPanel;
+
+  function handleTogglePanel(panel: Panel): void {
+    setSelectedPanel(panel === openPanel ? null : panel);
+    if (isShortWindow && panel.isTall) {
+      setIsTyping(panel === openPanel);
+    }
+  }
+
   return (
     <View>
       {hasTextBox && openPanel && (
@@ -86,7 +102,7 @@ export function CompactTextOptions(): ReactElement {
             label={panel.label}
             isActive={hasTextBox && panel === openPanel}
             isDisabled={!hasTextBox}
-            onPress={() => setOpenPanel(panel === openPanel ? null : panel)}
+            onPress={() => handleTogglePanel(panel)}
             style={styles.button}
           />
         ))}

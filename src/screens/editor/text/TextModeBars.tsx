@@ -6,13 +6,13 @@ import { BarSeparator, FloatingBar } from '../../../components/FloatingBar';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { MAX_TOOLBAR_FONT_SCALE, SPACING } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
-import { useIsWideWindow } from '../../../theme/useIsWideWindow';
+import { useIsLandscape } from '../../../theme/useIsLandscape';
 import { AnswerControls } from '../answering/AnswerControls';
 import { AnswerSummaryBar } from '../answering/AnswerSummaryBar';
 import { useViewport } from '../viewport/viewportContext';
 import { CompactTextOptions } from './CompactTextOptions';
 import { SymbolRow } from './SymbolRow';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useHasSidePanel } from './useHasSidePanel';
 import { useTextEditing } from './useTextEditing';
 
 /** The width of the answer bar and its margins with labels beside their icons, at the default text size. */
@@ -24,10 +24,9 @@ function DockedBar({ style, ...viewProps }: ViewProps): ReactElement {
   return <View {...viewProps} style={[styles.dockedBar, colorStyle, style]} />;
 }
 
-function WideWindowBars(): ReactElement {
+function TabletBars(): ReactElement {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TOOLBAR_FONT_SCALE);
   const isCompact = useViewport().layout.size.width < REGULAR_BAR_WIDTH * fontScale;
-  const isShortWindow = useIsShortWindow();
   const hasTextBox = useTextEditing((state) => state.textBox !== null);
   const clearSelection = useTextEditing((state) => state.clearSelection);
   return (
@@ -37,7 +36,7 @@ function WideWindowBars(): ReactElement {
           <AnswerControls isCompact={isCompact} />
         </FloatingBar>
       </View>
-      {hasTextBox && !isShortWindow && (
+      {hasTextBox && (
         <DockedBar style={styles.row}>
           <SymbolRow columnCount={isCompact ? 7 : undefined} />
           <BarSeparator />
@@ -49,12 +48,11 @@ function WideWindowBars(): ReactElement {
 }
 
 /** A phone in landscape has the two rows side by side. */
-function NarrowWindowBars(): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+function PhoneBars(): ReactElement {
+  const isLandscape = useIsLandscape();
   return (
     <View pointerEvents="box-none" style={isLandscape && styles.sideBySide}>
-      <DockedBar style={isLandscape && styles.fill}>
+      <DockedBar style={isLandscape && styles.leadingBar}>
         <CompactTextOptions />
       </DockedBar>
       <DockedBar role="toolbar" aria-label="Answers" style={[styles.row, isLandscape && styles.fill]}>
@@ -66,7 +64,7 @@ function NarrowWindowBars(): ReactElement {
 
 /** The bars of Text mode, which the Editor keeps above the keyboard. */
 export function TextModeBars(): ReactElement {
-  const isWideWindow = useIsWideWindow();
+  const hasSidePanel = useHasSidePanel();
   const hasSelection = useTextEditing((state) => state.position !== null);
   const clearSelection = useTextEditing((state) => state.clearSelection);
   useBackHandler(hasSelection, clearSelection);
@@ -79,7 +77,7 @@ export function TextModeBars(): ReactElement {
   }
   return (
     <View testID="text-mode-bars" pointerEvents="box-none">
-      {isWideWindow ? <WideWindowBars /> : <NarrowWindowBars />}
+      {hasSidePanel ? <TabletBars /> : <PhoneBars />}
     </View>
   );
 }
@@ -90,5 +88,6 @@ const styles = StyleSheet.create({
   dockedBar: { borderTopWidth: StyleSheet.hairlineWidth },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
+  leadingBar: { flex: 1, borderRightWidth: StyleSheet.hairlineWidth },
   fill: { flex: 1 },
 });

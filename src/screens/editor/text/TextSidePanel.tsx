@@ -14,9 +14,7 @@ import { SPACING } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
 import { ReadQuestionsSwitch } from '../answering/ReadQuestionsSwitch';
 import { FrameButtons } from './FrameButtons';
-import { SymbolRow } from './SymbolRow';
 import { FontSizeControl, FontSizeSample, FontSizeValue, TextColorControl } from './TextStyleControls';
-import { useIsShortWindow } from './useIsShortWindow';
 import { useHasTypedText, useTextEditing } from './useTextEditing';
 
 /** Holds a row of six 44 pt buttons. */
@@ -58,7 +56,6 @@ export function TextSidePanel(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const isShortWindow = useIsShortWindow();
   const hasTextBox = useTextEditing((state) => state.textBox !== null);
   const hasField = useTextEditing((state) => state.group !== null);
   const dismissField = useTextEditing((state) => state.dismissField);
@@ -70,11 +67,6 @@ export function TextSidePanel(): ReactElement {
   return (
     <View style={[styles.panel, panelStyle]}>
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.groups}>
-        {hasTextBox && isShortWindow && (
-          <ListGroup>
-            <SymbolRow columnCount={5} />
-          </ListGroup>
-        )}
         <ListGroup heading="Font size">
           <View>
             <View style={styles.sampleRow}>
