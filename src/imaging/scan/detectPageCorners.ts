@@ -5,7 +5,7 @@ import { findBestOutline, type ScoredOutline } from './corners/findBestOutline';
 import { isSafeCrop } from './corners/isSafeCrop';
 import type { Side } from './corners/outline';
 import { isDigitalImage } from './isDigitalImage';
-import { resizeImage } from './raster/resizeImage';
+import { resizeImage } from '../raster/resizeImage';
 
 /** Detection works at this size. A caller that scales the photo natively first saves most of the time. */
 export const DETECTION_LONG_EDGE_PIXELS = 480;

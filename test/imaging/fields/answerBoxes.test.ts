@@ -18,6 +18,7 @@ describe('answer boxes', () => {
     ['square corners', ''],
     ['rounded corners', 'rx="14"'],
     ['a dashed border', 'stroke-dasharray="6 4"'],
+    ['gaps in a pale border', 'stroke="#e4e4e4" stroke-dasharray="127 3"'],
     ['a pale tint', 'fill="#f2f2f2"'],
   ])('finds an empty box with %s', async (_, attributes) => {
     expect(getKinds(await detectDrawnFields([drawBox(40, 200, 300, 90, attributes)]))).toEqual(['box']);
@@ -36,6 +37,15 @@ describe('answer boxes', () => {
     const elements = [drawText('3 × 4 =', 40, 222), drawBox(120, 200, 32, 32)];
 
     expect(getKinds(await detectDrawnFields(elements))).toEqual(['box']);
+  });
+
+  test('finds the space below the prompt of a box', async () => {
+    const [field] = await detectDrawnFields([
+      drawBox(40, 200, 400, 160),
+      drawText('Show the method', 50, 226),
+    ]);
+
+    expect(field).toMatchObject({ kind: 'box', y: expect.closeTo(230, -1), h: expect.closeTo(130, -1) });
   });
 
   test('finds the lines in a frame and not the frame', async () => {
@@ -79,6 +89,7 @@ describe('checkboxes', () => {
       [drawBox(48, 200, 18, 18), drawPath('M48 200l18 18m0 -18l-18 18'), ...labels],
     ],
     ['the round letters of a title', [drawText('GOOD FOOD', 40, 200, 36)]],
+    ['a square counter in the top of a letter', [drawPath('M50 218v-20h14v12h-14m10 0l8 8')]],
     ['the letter O on its own', [drawText('Draw O and then O again', 40, 200)]],
   ])('ignores %s', async (_, elements) => {
     expect(await detectDrawnFields(elements)).toEqual([]);

@@ -1,4 +1,4 @@
-import { detectDrawnFields, drawBox, drawPath, drawRule, drawText, getKinds } from './drawPage';
+import { detectDrawnFields, drawBox, drawCircle, drawPath, drawRule, drawText, getKinds } from './drawPage';
 
 const QUESTION = drawText('Why does ice float?', 40, 200);
 
@@ -13,6 +13,10 @@ describe('answer lines', () => {
     [
       'a rule on a tinted panel',
       [drawBox(20, 150, 600, 100, 'fill="#ccd" stroke="none"'), drawText('3 × 4 = ______', 40, 200)],
+    ],
+    [
+      'a rule between tall brackets',
+      [drawText('(', 40, 208, 44), drawRule(62, 201, 100), drawText(')', 168, 208, 44)],
     ],
     ['a rule above a caption', [drawRule(40, 300, 180), drawText('Parent’s signature', 45, 320)]],
   ])('finds one blank made of %s', async (_, elements) => {
@@ -59,6 +63,23 @@ describe('answer lines', () => {
     expect(getKinds(await detectDrawnFields(elements))).toEqual(['line', 'line']);
   });
 
+  test('finds the last line of a frame that a heading follows', async () => {
+    const elements = [
+      drawBox(20, 165, 600, 100),
+      QUESTION,
+      drawRule(40, 240, 560),
+      drawText('Part Two', 40, 320, 30),
+    ];
+
+    expect(getKinds(await detectDrawnFields(elements))).toEqual(['line']);
+  });
+
+  test('ignores the rule that closes a title block', async () => {
+    const elements = [drawText('Name', 40, 126), drawRule(110, 128, 200), drawRule(40, 156, 560)];
+
+    expect((await detectDrawnFields(elements)).map((field) => field.w)).toEqual([200]);
+  });
+
   test('accepts a rule midway between paragraphs when the recognised text above it is a question', async () => {
     const elements = [QUESTION, drawRule(40, 240, 560), drawText('Then turn the page.', 40, 295)];
 
@@ -75,6 +96,16 @@ describe('answer lines', () => {
     ],
     ['a rule under a heading', [drawText('Part Two', 40, 200, 30), drawRule(40, 235, 560)]],
     ['a footer rule', [drawRule(40, 590, 560), drawText('Page 1', 40, 615)]],
+    [
+      'a dashed border in the margin',
+      [drawText('Page 1', 40, 626), drawRule(120, 626, 480, 'stroke-dasharray="9"')],
+    ],
+    ['an equals sign before a minus sign', [drawText('y', 40, 200), drawPath('M58 192h14m-14 6h14m6 -4h14')]],
+    [
+      'a line segment with end points',
+      [drawRule(40, 250, 150), drawCircle(40, 250, 2), drawCircle(190, 250, 2)],
+    ],
+    ['a fragment of a pale grid', [250, 280].map((y) => drawRule(40, y, 60, 'stroke="#e4e4e4"'))],
     ['a dash', [drawText('Ice floats — mostly.', 40, 200)]],
     ['an ellipsis that ends a word', [drawText('It floats.... and melts.', 40, 200)]],
     ['a fraction bar', [drawText('125', 50, 200), drawRule(40, 207, 60), drawText('1000', 45, 228)]],

@@ -104,3 +104,11 @@ test('returns a photo of a landscape itself', () => {
 
   expect(normalizeIllumination(photo)).toBe(photo);
 });
+
+test('returns a photo of clouds itself', () => {
+  const paintClouds = (x: number, y: number): Color =>
+    scaleColor(PAPER_COLOR, 0.8 + 0.15 * Math.sin(x / 25) * Math.sin(y / 25));
+  const photo = paintPhoto(paintClouds, PAGE_SIZE);
+
+  expect(normalizeIllumination(photo)).toBe(photo);
+});

@@ -9,10 +9,16 @@ import { isShaded } from './isShaded';
 const MAX_GRAPH_SQUARE_SIZE = 4.5;
 /** Half of a typical border, so that neighbouring cells meet. */
 const BORDER_ALLOWANCE = 0.08;
+const MIN_HEIGHT_BELOW_PROMPT = 4;
+const PROMPT_MARGIN = 0.3;
 
 const MIN_GRAPH_SQUARE_COUNT = 30;
 /** A multiplication grid or a hundred square has print in at least this much of its top row. */
 const MIN_HEADING_FRACTION = 0.3;
+/** The padding of a frame around text takes less of its height. */
+const MIN_FRACTION_BELOW_PROMPT = 0.55;
+/** A taller frame, as a fraction of the page, is a decorative border. */
+const MAX_PROMPTED_BOX_PAGE_FRACTION = 0.7;
 
 function isGraphPaper({ cells }: Table, textHeight: number): boolean {
   const squares = cells.filter(({ w, h }) => Math.max(w, h) <= MAX_GRAPH_SQUARE_SIZE * textHeight);
@@ -33,12 +39,29 @@ function isHeadingCorner(cell: Enclosure, cells: Enclosure[]): boolean {
   );
 }
 
-/** Returns the empty boxes and table cells. */
+/** Returns the blank part of a frame that has print only at its top, such as "Show your work". */
+function findSpaceBelowPrompt(frame: Enclosure, { mask, textHeight }: PageLayout): ImageRect[] {
+  const y = frame.contentBottom + PROMPT_MARGIN * textHeight;
+  const h = frame.y + frame.h - y;
+  const isWritingSpace =
+    h >= Math.max(MIN_HEIGHT_BELOW_PROMPT * textHeight, MIN_FRACTION_BELOW_PROMPT * frame.h) &&
+    frame.h <= MAX_PROMPTED_BOX_PAGE_FRACTION * mask.height;
+  return isWritingSpace ? [{ x: frame.x, y, w: frame.w, h }] : [];
+}
+
+function findBlankAreas({ cells }: Table, page: PageLayout): ImageRect[] {
+  return cells
+    .filter((cell) => !isShaded(cell, page))
+    .flatMap((cell) => {
+      if (cell.isEmpty) return isHeadingCorner(cell, cells) ? [] : [cell];
+      return cells.length === 1 ? findSpaceBelowPrompt(cell, page) : [];
+    });
+}
+
+/** Returns the empty boxes and table cells, and the blank part of each box that starts with a prompt. */
 export function findAnswerBoxes(tables: Table[], page: PageLayout): ImageRect[] {
   return tables
     .filter((table) => !isGraphPaper(table, page.textHeight))
-    .flatMap(({ cells }) =>
-      cells.filter((cell) => cell.isEmpty && !isShaded(cell, page) && !isHeadingCorner(cell, cells)),
-    )
-    .map((cell) => expandRect(cell, BORDER_ALLOWANCE * page.textHeight));
+    .flatMap((table) => findBlankAreas(table, page))
+    .map((area) => expandRect(area, BORDER_ALLOWANCE * page.textHeight));
 }

@@ -1,4 +1,4 @@
-import { expandRect } from '../../../domain/geometry/rects';
+import { expandRect, getRectCenter } from '../../../domain/geometry/rects';
 import type { ImageRect } from '../../../domain/geometry/types';
 import { measureRowCoverage } from '../ink/inkMask';
 import type { PageLayout } from '../layout/analyzePage';
@@ -29,6 +29,8 @@ const MIN_SHARP_SQUARE_RECTANGULARITY = 0.96;
 const MIN_BUBBLE_RECTANGULARITY = 0.7;
 /** The stem of a b, d, g or p makes its outline longer. */
 const MAX_OUTLINE_ASPECT_RATIO = 1.25;
+/** As a fraction of the outline's size. It allows for a drop shadow; the counter of a B, P or R lies further out. */
+const MAX_CENTER_OFFSET = 0.15;
 const MAX_SQUARE_ASPECT_RATIO = 1.2;
 /** The counter of a letter O or a zero is taller than it is wide. */
 const MAX_BUBBLE_ASPECT_RATIO = 1.09;
@@ -43,6 +45,12 @@ function isSquare({ w, rectangularity }: Enclosure, textHeight: number): boolean
   );
 }
 
+function measureCenterOffset(enclosure: Enclosure): number {
+  const [x, y] = getRectCenter(enclosure);
+  const [outlineX, outlineY] = getRectCenter(enclosure.outline);
+  return Math.hypot(x - outlineX, y - outlineY);
+}
+
 function hasCheckboxShape(enclosure: Enclosure, textHeight: number): boolean {
   const { w, h, outline, rectangularity } = enclosure;
   const size = Math.max(outline.w, outline.h);
@@ -51,6 +59,7 @@ function hasCheckboxShape(enclosure: Enclosure, textHeight: number): boolean {
   const hasThinOutline = size - Math.max(w, h) <= 2 * MAX_BORDER_WIDTH * textHeight;
   if (size > MAX_CHECKBOX_SIZE * textHeight || !hasThinOutline) return false;
   if (getAspectRatio(outline) > MAX_OUTLINE_ASPECT_RATIO) return false;
+  if (measureCenterOffset(enclosure) > MAX_CENTER_OFFSET * size) return false;
   if (isSquare(enclosure, textHeight)) {
     return aspectRatio <= MAX_SQUARE_ASPECT_RATIO && size >= MIN_SQUARE_SIZE * textHeight;
   }

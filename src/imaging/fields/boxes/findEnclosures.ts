@@ -1,6 +1,6 @@
 import type { ImageRect } from '../../../domain/geometry/types';
 import { findComponents, type PixelComponent } from '../ink/findComponents';
-import { CORE_INK } from '../ink/inkMask';
+import { isCoreInk } from '../ink/inkMask';
 import { invertRuns } from '../ink/pixelRuns';
 import type { PageLayout } from '../layout/analyzePage';
 import { containsRect, getRectArea } from '../layout/rectRelations';
@@ -13,6 +13,8 @@ export interface Enclosure extends ImageRect {
   /** The fraction of its bounding rectangle that it covers: 1 for a rectangle and π/4 for a circle. */
   rectangularity: number;
   isEmpty: boolean;
+  /** The y below everything that is printed inside it. */
+  contentBottom: number;
 }
 
 // Lengths are in text heights, and areas in square text heights.
@@ -26,10 +28,11 @@ const BORDER_MARGIN = 0.2;
 function measureContent(
   hole: PixelComponent,
   { mask, textHeight }: PageLayout,
-): { area: number; isEmpty: boolean } {
+): { area: number; isEmpty: boolean; contentBottom: number } {
   const margin = BORDER_MARGIN * textHeight;
   let area = 0;
   let inkArea = 0;
+  let contentBottom = hole.y;
   for (let index = 1; index < hole.runs.length; index++) {
     const { y, endX: left } = hole.runs[index - 1];
     if (hole.runs[index].y !== y) continue;
@@ -38,10 +41,12 @@ function measureContent(
     if (y < hole.y + margin || y >= hole.y + hole.h - margin) continue;
     const isLine = right - left > textHeight;
     for (let x = left; x < right; x++) {
-      if (isLine || mask.data[y * mask.width + x] === CORE_INK) inkArea++;
+      if (!isLine && !isCoreInk(mask, y * mask.width + x)) continue;
+      inkArea++;
+      contentBottom = y + 1;
     }
   }
-  return { area, isEmpty: inkArea <= MAX_SPECK_AREA * textHeight ** 2 };
+  return { area, isEmpty: inkArea <= MAX_SPECK_AREA * textHeight ** 2, contentBottom };
 }
 
 export function findEnclosures(page: PageLayout): Enclosure[] {
@@ -55,7 +60,7 @@ export function findEnclosures(page: PageLayout): Enclosure[] {
     const outline = shapesBySize.find((shape) => containsRect(shape, hole));
     if (outline === undefined) return [];
     const { x, y, w, h, pixelCount } = hole;
-    const { area, isEmpty } = measureContent(hole, page);
-    return [{ x, y, w, h, outline, isEmpty, rectangularity: (pixelCount + area) / (w * h) }];
+    const { area, ...content } = measureContent(hole, page);
+    return [{ x, y, w, h, outline, ...content, rectangularity: (pixelCount + area) / (w * h) }];
   });
 }

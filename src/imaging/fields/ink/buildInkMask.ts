@@ -1,6 +1,6 @@
 import { computeQuantile } from '../computeQuantile';
 import type { Background } from './estimateBackground';
-import type { GrayImage } from './grayImage';
+import type { GrayImage } from '../../raster/grayImage';
 import { CORE_INK, FAINT_INK, type InkMask } from './inkMask';
 
 /** How much darker than the background a pixel must be: the larger of a fraction of it and a multiple of the noise. */

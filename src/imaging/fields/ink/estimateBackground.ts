@@ -1,6 +1,6 @@
-import { dilatePlane, erodePlane } from '../../scan/raster/filters';
-import type { Plane } from '../../scan/raster/plane';
-import { averageBlocks, type GrayImage } from './grayImage';
+import { dilatePlane, erodePlane } from '../../raster/filters';
+import type { Plane } from '../../raster/plane';
+import { averageBlocks, type GrayImage } from '../../raster/grayImage';
 
 export interface Background extends Plane {
   /** The side, in pixels, of the square that one value covers. */

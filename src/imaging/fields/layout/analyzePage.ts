@@ -2,11 +2,12 @@ import { clampValue } from '../../../domain/geometry/clampValue';
 import type { ImageRect } from '../../../domain/geometry/types';
 import type { RecognizedWord } from '../../../domain/recognition/types';
 import type { PixelImage } from '../../pixelImage';
+import { averageBlocks, convertToGray, type GrayImage } from '../../raster/grayImage';
 import { buildInkMask } from '../ink/buildInkMask';
 import { type Background, estimateBackground } from '../ink/estimateBackground';
 import { findComponents, type PixelComponent } from '../ink/findComponents';
-import { averageBlocks, convertToGray } from '../ink/grayImage';
-import { type InkMask, isCoreInk } from '../ink/inkMask';
+import { findShapes, type InkShapes } from '../ink/findShapes';
+import { isCoreInk } from '../ink/inkMask';
 import { filterRunPixels, findInkRuns, type PixelRun } from '../ink/pixelRuns';
 import { deskewMask, deskewRect, estimateSkewSlope } from '../ink/skew';
 import { estimateTextHeight } from './estimateTextHeight';
@@ -14,14 +15,11 @@ import { findTextSpans, selectGlyphs, type TextSpan } from './findTextSpans';
 
 /** Larger images are reduced by a whole factor. A printed dot is still two pixels wide after that. */
 const MAX_ANALYSIS_EDGE_PIXELS = 2700;
+/** A page of dense text has fewer runs of ink. More come from a halftone, which a further reduction averages out. */
+const MAX_INK_RUN_COUNT = 250_000;
 
 /** What the detectors know about a page. Positions are pixels of `mask`, which is reduced and deskewed. */
-export interface PageLayout {
-  mask: InkMask;
-  /** The runs of faint and core ink. */
-  inkRuns: PixelRun[];
-  /** Connected ink of any level: frames, tables and pictures, each in one piece. */
-  shapes: PixelComponent[];
+export interface PageLayout extends InkShapes {
   /** Connected core ink: single glyphs and dots. */
   marks: PixelComponent[];
   glyphs: ImageRect[];
@@ -39,12 +37,23 @@ function scaleRect({ x, y, w, h }: ImageRect, factor: number): ImageRect {
   return { x: x * factor, y: y * factor, w: w * factor, h: h * factor };
 }
 
+/** Finds the ink of `image` at the first reduction, from `reductionFactor` up, that yields few enough runs. */
+function extractInk(
+  image: GrayImage,
+  reductionFactor: number,
+): Pick<PageLayout, 'mask' | 'inkRuns' | 'background' | 'reductionFactor'> {
+  const reducedImage = averageBlocks(image, reductionFactor);
+  const background = estimateBackground(reducedImage);
+  const mask = buildInkMask(reducedImage, background);
+  const inkRuns = findInkRuns(mask);
+  if (inkRuns.length > MAX_INK_RUN_COUNT) return extractInk(image, reductionFactor + 1);
+  return { mask, inkRuns, background, reductionFactor };
+}
+
 export function analyzePage(image: PixelImage, words: RecognizedWord[]): PageLayout {
-  const reductionFactor = Math.ceil(Math.max(image.width, image.height) / MAX_ANALYSIS_EDGE_PIXELS);
-  const grayImage = averageBlocks(convertToGray(image), reductionFactor);
-  const background = estimateBackground(grayImage);
-  const skewedMask = buildInkMask(grayImage, background);
-  const skewedRuns = findInkRuns(skewedMask);
+  const minReductionFactor = Math.ceil(Math.max(image.width, image.height) / MAX_ANALYSIS_EDGE_PIXELS);
+  const skewedInk = extractInk(convertToGray(image), minReductionFactor);
+  const { mask: skewedMask, inkRuns: skewedRuns, background, reductionFactor } = skewedInk;
   const skewSlope = estimateSkewSlope(skewedMask, skewedRuns);
   const mask = deskewMask(skewedMask, skewedRuns, skewSlope);
   const inkRuns = mask === skewedMask ? skewedRuns : findInkRuns(mask);
@@ -53,9 +62,7 @@ export function analyzePage(image: PixelImage, words: RecognizedWord[]): PageLay
   const textHeight = estimateTextHeight(marks, mask);
   const glyphs = selectGlyphs(marks, textHeight);
   return {
-    mask,
-    inkRuns,
-    shapes: findComponents(inkRuns, 8),
+    ...findShapes(mask, inkRuns, textHeight),
     marks,
     glyphs,
     textSpans: findTextSpans(glyphs, textHeight),

@@ -19,9 +19,15 @@ const MAX_GLYPH_HEIGHT = 3.5;
 const MAX_GLYPH_WIDTH = 12;
 const MAX_WORD_GAP = 1.6;
 const MIN_HEADING_HEIGHT = 1.18;
+const MIN_BRACKET_HEIGHT = 1.2;
+/** A bracket of any size is centred this far above the baseline. */
+const BRACKET_CENTER_ELEVATION = 0.37;
 
 /** A blank that touches a letter makes a sparser mark. */
 const MIN_GLYPH_DENSITY = 0.18;
+/** A bracket is as narrow as a letter l, and sparser. */
+const MIN_BRACKET_ASPECT_RATIO = 2.6;
+const MAX_BRACKET_DENSITY = 0.5;
 /** The fraction of the taller glyph's height that two neighbours share. */
 const MIN_GLYPH_OVERLAP = 0.35;
 /** Quantiles that ignore descenders and accents. */
@@ -29,26 +35,35 @@ const BASELINE_QUANTILE = 0.35;
 const ASCENDER_QUANTILE = 0.85;
 
 /** Returns the marks that have the size of letters. */
-export function selectGlyphs(marks: PixelComponent[], textHeight: number): ImageRect[] {
+export function selectGlyphs(marks: PixelComponent[], textHeight: number): PixelComponent[] {
   return marks
     .filter(({ h }) => h >= MIN_GLYPH_HEIGHT * textHeight && h <= MAX_GLYPH_HEIGHT * textHeight)
     .filter((mark) => mark.w <= MAX_GLYPH_WIDTH * textHeight && getDensity(mark) >= MIN_GLYPH_DENSITY);
 }
 
-function buildTextSpan(glyphs: ImageRect[]): TextSpan {
-  const bottoms = glyphs.map((glyph) => glyph.y + glyph.h);
-  const baselineY = computeQuantile(bottoms, BASELINE_QUANTILE);
+function estimateBaselineY(glyph: PixelComponent, bodyTextHeight: number): number {
+  const { y, w, h } = glyph;
+  const isBracket =
+    h >= MIN_BRACKET_HEIGHT * bodyTextHeight &&
+    h >= MIN_BRACKET_ASPECT_RATIO * w &&
+    getDensity(glyph) <= MAX_BRACKET_DENSITY;
+  return isBracket ? y + h / 2 + BRACKET_CENTER_ELEVATION * bodyTextHeight : y + h;
+}
+
+function buildTextSpan(glyphs: PixelComponent[], bodyTextHeight: number): TextSpan {
+  const baselines = glyphs.map((glyph) => estimateBaselineY(glyph, bodyTextHeight));
+  const baselineY = computeQuantile(baselines, BASELINE_QUANTILE);
   const ascents = glyphs.map((glyph) => baselineY - glyph.y);
   const textHeight = computeQuantile(ascents, ASCENDER_QUANTILE);
   return { ...getBoundingRect(glyphs), baselineY, textHeight, glyphCount: glyphs.length };
 }
 
-export function findTextSpans(glyphs: ImageRect[], textHeight: number): TextSpan[] {
+export function findTextSpans(glyphs: PixelComponent[], textHeight: number): TextSpan[] {
   return chainRects(
     glyphs,
     MAX_WORD_GAP * textHeight,
     (previous, next) => getVerticalOverlap(previous, next) > MIN_GLYPH_OVERLAP * Math.max(previous.h, next.h),
-  ).map(buildTextSpan);
+  ).map((chain) => buildTextSpan(chain, textHeight));
 }
 
 export function isHeading(span: TextSpan, bodyTextHeight: number): boolean {

@@ -29,6 +29,7 @@ const MAX_TEXT_SHAPE_HEIGHT = 3;
 const MIN_ARROWHEAD_OVERHANG = 0.2;
 const GLYPH_GAP_ABOVE = 0.62;
 const GLYPH_GAP_BELOW = 0.2;
+const MIN_EQUALS_SIGN_WIDTH = 0.5;
 
 /** The slope that remains on a page that is not flat. */
 const MAX_STROKE_SLOPE = 0.025;
@@ -88,8 +89,23 @@ function isGlyphPart({ x, y, w, h }: RuleSegment, { mask, textHeight }: PageLayo
   return [above, below].some((area) => measureColumnCoverage(mask, area) > 1 / 3);
 }
 
+function formEqualsSign(upper: RuleSegment, lower: RuleSegment, textHeight: number): boolean {
+  return (
+    lower.y > upper.y &&
+    lower.y - upper.y <= GLYPH_GAP_ABOVE * textHeight &&
+    Math.abs(upper.x - lower.x) + Math.abs(upper.w - lower.w) <= MAX_RAGGEDNESS_PIXELS
+  );
+}
+
 export function findRuleSegments(page: PageLayout): RuleSegment[] {
-  return page.shapes
-    .flatMap((shape) => (isFlatShape(shape, page) ? [buildSegment(shape, false)] : findStrokes(shape, page)))
-    .filter((segment) => !isGlyphPart(segment, page));
+  const { shapes, textHeight } = page;
+  const segments = shapes.flatMap((shape) =>
+    isFlatShape(shape, page) ? [buildSegment(shape, false)] : findStrokes(shape, page),
+  );
+  const glyphParts = new Set(segments.filter((segment) => isGlyphPart(segment, page)));
+  const signBars = [...glyphParts].filter((part) => part.w >= MIN_EQUALS_SIGN_WIDTH * textHeight);
+  return segments.filter(
+    (segment) =>
+      !glyphParts.has(segment) && !signBars.some((bar) => formEqualsSign(segment, bar, textHeight)),
+  );
 }

@@ -1,3 +1,4 @@
+import { expandRect } from '../../../domain/geometry/rects';
 import { measureRowCoverage } from '../ink/inkMask';
 import type { PageLayout } from '../layout/analyzePage';
 import { findTextAbove, findTextBeside } from '../layout/findNearbyText';
@@ -11,6 +12,8 @@ const MIN_SOLID_WIDTH = 1.8;
 const MAX_ELLIPSIS_WIDTH = 2.2;
 const MIN_WORD_SPACE = 0.3;
 const MIN_STANDALONE_WIDTH = 2.5;
+/** A shorter pale rule with no text beside it is a fragment of a grid, a guide or a border. */
+const MIN_PALE_STANDALONE_WIDTH = 7;
 const MAX_NEIGHBOR_DISTANCE = 2.5;
 /** A blank lies on or below the baseline. Dashes, arrows and ornaments lie higher. */
 const MAX_BASELINE_ELEVATION = 0.22;
@@ -18,9 +21,13 @@ const MIN_RULING_PITCH = 1.2;
 const MAX_RULING_PITCH = 5.5;
 const MAX_RULING_END_OFFSET = 3;
 const END_CLEARANCE = 0.4;
+/** How much taller than the rule a dot, a tick or an arrowhead is. */
+const MIN_END_MARK_OVERHANG = 0.22;
 
 /** Rasterisation alone makes equal rules differ by up to this much. */
 const MAX_THICKNESS_DIFFERENCE_PIXELS = 1.5;
+/** About 1 cm at the top and bottom of a page, where only a decorative border is printed. */
+const PAGE_MARGIN_FRACTION = 0.035;
 
 /** Returns whether `rule` is a dash, or an ellipsis that touches a word. Three dots on their own are a blank. */
 function isPunctuation(rule: Rule, { mask, textHeight }: PageLayout): boolean {
@@ -58,23 +65,30 @@ function areRuledLines(upper: Rule | undefined, lower: Rule | undefined, page: P
   );
 }
 
-/** Returns whether `rule` ends at an arrowhead, a tick or another part of a diagram. */
+/** Returns whether `rule` ends at an arrowhead, a point or another part of a diagram. */
 function endsAtMark(rule: Rule, { mask, textHeight }: PageLayout): boolean {
-  const size = END_CLEARANCE * textHeight;
-  return [rule.x - size, rule.x + rule.w].some(
-    (x) => measureRowCoverage(mask, { x, y: rule.y - size, w: size, h: 2 * size }) > 0.5,
-  );
+  return [rule.x, rule.x + rule.w].some((x) => {
+    const area = expandRect({ x, y: rule.y, w: 0, h: 0 }, END_CLEARANCE * textHeight);
+    return measureRowCoverage(mask, area) * area.h - rule.h >= MIN_END_MARK_OVERHANG * textHeight;
+  });
+}
+
+function isInPageMargin(rule: Rule, { mask }: PageLayout): boolean {
+  return Math.min(rule.y, mask.height - rule.y) < PAGE_MARGIN_FRACTION * mask.height;
 }
 
 /** Decides from its surroundings whether `rule`, which has room above it, is meant to be written on. */
 export function isAnswerLine(rule: Rule, rules: Rule[], page: PageLayout): boolean {
   if (isPunctuation(rule, page)) return false;
 
+  const { above, below } = findAdjacentRules(rule, rules);
+  const isRuledLine = areRuledLines(above, rule, page) || areRuledLines(rule, below, page);
+  if (isInPageMargin(rule, page)) return isRuledLine;
+
   const elevations = measureElevations(rule, page);
   if (elevations.length > 0) return rule.isDotted || Math.min(...elevations) <= MAX_BASELINE_ELEVATION;
-
-  const { above, below } = findAdjacentRules(rule, rules);
-  if (areRuledLines(above, rule, page) || areRuledLines(rule, below, page)) return true;
+  if (rule.isPale && rule.w < MIN_PALE_STANDALONE_WIDTH * page.textHeight) return false;
+  if (isRuledLine) return true;
 
   if (rule.w < MIN_STANDALONE_WIDTH * page.textHeight) return rule.isDotted;
   return !endsAtMark(rule, page) && !isSeparator(rule, rules, page);

@@ -1,8 +1,8 @@
 import { clampValue } from '../../../domain/geometry/clampValue';
 import type { Size } from '../../../domain/geometry/types';
 import type { PixelImage } from '../../pixelImage';
-import { readLogColor, type LogColor } from '../raster/color';
-import { getCellIndex, type ColorPlanes } from '../raster/plane';
+import { readLogColor, type LogColor } from '../../raster/color';
+import { getCellIndex, type ColorPlanes } from '../../raster/plane';
 import { computeGradient, detectEdges, type EdgeMap } from './detectEdges';
 import { findInkPoints } from './findInkPoints';
 import type { GridPoint } from './line';

@@ -1,7 +1,7 @@
 import { clampValue } from '../../../domain/geometry/clampValue';
 import type { Size } from '../../../domain/geometry/types';
-import { getWhiteness } from '../raster/color';
-import { getCellIndex } from '../raster/plane';
+import { getWhiteness } from '../../raster/color';
+import { getCellIndex } from '../../raster/plane';
 import { readSurfaceColor, type PhotoAnalysis } from './analyzePhoto';
 import { getLineOffset, getLinePoint, reverseLine, shiftLine, type Line } from './line';
 

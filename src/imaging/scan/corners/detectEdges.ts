@@ -1,4 +1,4 @@
-import { createPlane, type ColorPlanes, type Plane } from '../raster/plane';
+import { createPlane, type ColorPlanes, type Plane } from '../../raster/plane';
 
 /** White paper on a light desk often differs from it in tint alone, so chroma outweighs luminance. */
 const CHROMA_GAIN = 1.5;

@@ -1,4 +1,4 @@
-import type { Plane } from '../raster/plane';
+import type { Plane } from '../../raster/plane';
 import type { GridPoint } from './line';
 import type { InkSeparation } from './separateInk';
 

@@ -1,5 +1,5 @@
 import { computeMedian } from '../../../domain/geometry/computeMedian';
-import { getChromaDistance, getWhiteness, type LogColor } from '../raster/color';
+import { getChromaDistance, getWhiteness, type LogColor } from '../../raster/color';
 import { readSurfaceColor, type PhotoAnalysis } from './analyzePhoto';
 import type { ScoredOutline } from './findBestOutline';
 import {

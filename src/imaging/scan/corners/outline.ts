@@ -1,7 +1,7 @@
 import { clampValue } from '../../../domain/geometry/clampValue';
 import type { ImagePoint, Quadrilateral, Size } from '../../../domain/geometry/types';
 import { computeHomography, projectPoint } from '../perspective/homography';
-import { getMedianColor, type LogColor } from '../raster/color';
+import { getMedianColor, type LogColor } from '../../raster/color';
 import { readSurfaceColor, type PhotoAnalysis } from './analyzePhoto';
 import type { Border } from './border';
 import { getLinePoint, type GridPoint } from './line';

@@ -1,7 +1,7 @@
 import { clampValue } from '../../../domain/geometry/clampValue';
 import type { Quadrilateral } from '../../../domain/geometry/types';
 import { unprojectPage } from '../perspective/estimateAspectRatio';
-import { getChromaDistance, type LogColor } from '../raster/color';
+import { getChromaDistance, type LogColor } from '../../raster/color';
 import type { PhotoAnalysis } from './analyzePhoto';
 import { computeMean } from './computeMean';
 import { INK_TILE_SIZE_CELLS } from './findInkPoints';

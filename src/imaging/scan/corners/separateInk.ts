@@ -1,6 +1,6 @@
 import type { PixelImage } from '../../pixelImage';
-import { blurPlane, closePlane } from '../raster/filters';
-import { createPlane, mapColorPlanes, type ColorPlanes, type Plane } from '../raster/plane';
+import { blurPlane, closePlane } from '../../raster/filters';
+import { createPlane, mapColorPlanes, type ColorPlanes, type Plane } from '../../raster/plane';
 
 /** Ink up to twice this many cells wide is removed. A larger value also erases narrow strips of desk. */
 const CLOSING_RADIUS_CELLS = 2;

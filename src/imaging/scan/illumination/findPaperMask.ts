@@ -1,5 +1,5 @@
-import { getChromaDistance, getMedianColor, readLogColor, type LogColor } from '../raster/color';
-import type { ColorPlanes, Plane } from '../raster/plane';
+import { getChromaDistance, getMedianColor, readLogColor, type LogColor } from '../../raster/color';
+import type { ColorPlanes, Plane } from '../../raster/plane';
 
 /** A channel that changes by more than this fraction across two cells marks the edge of a region. */
 const MAX_SMOOTH_CHANGE = 0.035;

@@ -1,5 +1,5 @@
 import { clampValue } from '../../../domain/geometry/clampValue';
-import { createPlane, type Plane } from '../raster/plane';
+import { createPlane, type Plane } from '../../raster/plane';
 
 /** At each scale, enough for filled values to meet the known ones without a visible seam. */
 const RELAXATION_STEP_COUNT = 12;

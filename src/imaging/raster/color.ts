@@ -1,4 +1,4 @@
-import { computeMedian } from '../../../domain/geometry/computeMedian';
+import { computeMedian } from '../../domain/geometry/computeMedian';
 import type { ColorPlanes } from './plane';
 
 /** A colour in logarithmic opponent coordinates, so a neutral shadow changes only `lightness`. */

@@ -1,4 +1,4 @@
-import type { PixelImage } from '../../pixelImage';
+import type { PixelImage } from '../pixelImage';
 
 /** Scales `image` to a long edge of `longEdgePixels`. Each output pixel is the mean of those it covers. */
 export function resizeImage(image: PixelImage, longEdgePixels: number): PixelImage {

@@ -1,4 +1,4 @@
-import type { Size } from '../../../domain/geometry/types';
+import type { Size } from '../../domain/geometry/types';
 
 /** One channel of an image, in row-major order. */
 export interface Plane extends Size {

@@ -1,4 +1,4 @@
-import type { PixelImage } from '../../pixelImage';
+import type { PixelImage } from '../pixelImage';
 
 export interface GrayImage {
   data: Uint8Array;
