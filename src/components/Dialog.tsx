@@ -3,8 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SHADOW, SPACING } from '../theme/metrics';
 import { usePalette } from '../theme/paletteContext';
+import { useIsShortWindow } from '../theme/useIsShortWindow';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+
+const REGULAR_SPACING = { gap: SPACING.md, padding: 20 };
+/** Fits a title, a field and the buttons above the keyboard of a phone in landscape. */
+const COMPACT_SPACING = { gap: SPACING.xs, padding: 12 };
 
 interface DialogProps {
   title: string;
@@ -19,7 +24,7 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** A centred confirmation or small form. It goes inside a ModalLayer. */
+/** A centred confirmation or small form whose buttons stay in view. It goes inside a ModalLayer. */
 export function Dialog({
   title,
   message,
@@ -32,10 +37,11 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const palette = usePalette();
+  const { gap, padding } = useIsShortWindow() ? COMPACT_SPACING : REGULAR_SPACING;
   return (
     <View style={[styles.dialog, { backgroundColor: palette.screenBackground }]}>
       <ScrollView
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ gap, padding, paddingBottom: SPACING.xs }}
         keyboardShouldPersistTaps="always"
         alwaysBounceVertical={false}
       >
@@ -46,17 +52,17 @@ export function Dialog({
           {message !== undefined && <AppText color="secondaryLabel">{message}</AppText>}
         </View>
         {children}
-        <View style={styles.buttons}>
-          <ActionButton label={cancelLabel} variant="neutral" onPress={onCancel} style={styles.button} />
-          <ActionButton
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'filled'}
-            isBusy={isBusy}
-            onPress={onConfirm}
-            style={styles.button}
-          />
-        </View>
       </ScrollView>
+      <View style={[styles.buttons, { padding, paddingTop: gap }]}>
+        <ActionButton label={cancelLabel} variant="neutral" onPress={onCancel} style={styles.button} />
+        <ActionButton
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'filled'}
+          isBusy={isBusy}
+          onPress={onConfirm}
+          style={styles.button}
+        />
+      </View>
     </View>
   );
 }
@@ -69,8 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     boxShadow: SHADOW.floating,
   },
-  content: { gap: SPACING.md, padding: 20 },
   texts: { gap: SPACING.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, minWidth: '45%', minHeight: 48 },
 });

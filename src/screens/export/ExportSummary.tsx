@@ -8,13 +8,16 @@ import { PressableOpacity } from '../../components/PressableOpacity';
 import { computeAnswerProgress } from '../../domain/answers/computeAnswerProgress';
 import { buildPdfFileName } from '../../domain/export/buildPdfFileName';
 import { formatCount } from '../../domain/formatting/formatCount';
+import type { Size } from '../../domain/geometry/types';
 import type { Worksheet } from '../../domain/library/types';
 import { useStores } from '../../hooks/useDependencies';
 import { useWorksheetContent } from '../../hooks/useWorksheetContent';
 import type { ContentState } from '../../stores/contentStore';
 import { MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
+import { useIsShortWindow } from '../../theme/useIsShortWindow';
 import { useIsWideWindow } from '../../theme/useIsWideWindow';
 
+const SHORT_PREVIEW_SIZE = { width: 56, height: 72 };
 const NARROW_PREVIEW_SIZE = { width: 92, height: 119 };
 const WIDE_PREVIEW_SIZE = { width: 150, height: 194 };
 
@@ -35,6 +38,11 @@ function countEmptyFields(pages: Worksheet[], openContents: ContentState['openCo
   return emptyCount;
 }
 
+function usePreviewSize(): Size {
+  const regularSize = useIsWideWindow() ? WIDE_PREVIEW_SIZE : NARROW_PREVIEW_SIZE;
+  return useIsShortWindow() ? SHORT_PREVIEW_SIZE : regularSize;
+}
+
 /** The first page as it will print, beside the file name and what is still unanswered. */
 export function ExportSummary({
   title,
@@ -43,7 +51,7 @@ export function ExportSummary({
   onShowEmptyField,
 }: ExportSummaryProps): ReactElement {
   const content = useWorksheetContent(pages[0]);
-  const previewSize = useIsWideWindow() ? WIDE_PREVIEW_SIZE : NARROW_PREVIEW_SIZE;
+  const previewSize = usePreviewSize();
   const emptyCount = useStore(useStores().contentStore, (state) =>
     countEmptyFields(pages, state.openContents),
   );

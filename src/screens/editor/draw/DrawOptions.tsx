@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BarSeparator, FloatingBar } from '../../../components/FloatingBar';
 import { SPACING } from '../../../theme/metrics';
@@ -25,15 +25,15 @@ export function DrawOptionsBar(): ReactElement {
   );
 }
 
-/** The options of a narrow window, above the toolbar. The first row scrolls on the narrowest phones. */
+/** The options of a narrow window, above the toolbar. The swatches take their own row on the narrowest phones. */
 export function DrawOptionsPanel(): ReactElement {
   const palette = usePalette();
   return (
     <View style={[styles.panel, { backgroundColor: palette.surface, borderColor: palette.rowSeparator }]}>
-      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.row}>
+      <View style={[styles.row, styles.wrappingRow]}>
         <InkToolButtons />
         <InkSwatches />
-      </ScrollView>
+      </View>
       <View style={styles.row}>
         <ToolButton tool="pan" />
         <ShapesToggle />
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   barFrame: { paddingTop: SPACING.md, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
   barThickness: { width: 290, flexShrink: 1 },
   panel: { borderTopWidth: StyleSheet.hairlineWidth, gap: SPACING.xs, paddingVertical: SPACING.sm },
-  row: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACING.sm },
+  row: { flexDirection: 'row', paddingHorizontal: SPACING.sm },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-around', paddingHorizontal: 0 },
   panelThickness: { flex: 1, marginLeft: SPACING.xs },
 });

@@ -9,6 +9,7 @@ import type { LibraryItem } from '../../../domain/library/types';
 import { useStores } from '../../../hooks/useDependencies';
 import { MAX_TOOLBAR_FONT_SCALE, MIN_TOUCH_TARGET } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
+import { useIsWideWindow } from '../../../theme/useIsWideWindow';
 import { hasSaveFailed } from '../saving/saveFailure';
 
 interface TitleButtonProps {
@@ -19,6 +20,7 @@ interface TitleButtonProps {
 /** The title above its folder and save status. */
 export function TitleButton({ item, onPress }: TitleButtonProps): ReactElement {
   const palette = usePalette();
+  const isWideWindow = useIsWideWindow();
   const { contentStore, libraryStore } = useStores();
   const saveStatus = useStore(contentStore, (state) => state.saveStatus);
   const folder = useStore(libraryStore, (state) => state.folders.find(({ id }) => id === item.folderId));
@@ -40,9 +42,11 @@ export function TitleButton({ item, onPress }: TitleButtonProps): ReactElement {
         >
           {item.title}
         </AppText>
-        <View>
-          <Pencil size={14} color={palette.secondaryLabel} />
-        </View>
+        {isWideWindow && (
+          <View>
+            <Pencil size={14} color={palette.secondaryLabel} />
+          </View>
+        )}
       </View>
       <AppText
         variant={isUnsaved ? 'captionStrong' : 'caption'}

@@ -11,7 +11,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ModalLayer } from '../../../components/ModalLayer';
 import { getParagraphWords } from '../../../domain/recognition/paragraphs';
 import { useStores } from '../../../hooks/useDependencies';
-import { RADIUS, SPACING } from '../../../theme/metrics';
+import { MAX_TOOLBAR_FONT_SCALE, RADIUS, SPACING } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/paletteContext';
 import { CorrectWordDialog } from './CorrectWordDialog';
 import { LargeTextParagraph } from './LargeTextParagraph';
@@ -56,10 +56,10 @@ export function LargeTextView({ onClose }: { onClose: () => void }): ReactElemen
         <View style={styles.header}>
           <IconButton icon={X} label="Close" variant="secondary" onPress={onClose} />
           <View style={styles.titles}>
-            <AppText role="heading" variant="header">
+            <AppText role="heading" variant="header" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}>
               Large text
             </AppText>
-            <AppText variant="caption" color="secondaryLabel">
+            <AppText variant="caption" color="secondaryLabel" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}>
               Paragraph {currentIndex + 1} of {paragraphs.length}
             </AppText>
           </View>

@@ -37,7 +37,7 @@ export function FolderDialog({ folder, onCreate, onClose }: FolderDialogProps): 
       confirmLabel={folder ? 'Save' : 'Create'}
       initialName={folder?.name ?? ''}
       maxLength={MAX_FOLDER_NAME_LENGTH}
-      placeholder="A subject, class or project"
+      placeholder="Subject or class"
       onSave={handleSave}
       onClose={onClose}
     >
