@@ -1,4 +1,5 @@
 import { EMPTY_CONTENT, type WorksheetContent } from '../../domain/content/types';
+import { buildSearchText } from '../../domain/search/buildSearchText';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
 import { ignoreError } from '../ignoreError';
 import { buildKey } from '../keys';
@@ -19,12 +20,6 @@ export interface ContentRepository {
 }
 
 const EMPTY_SEARCH_TEXT_JSON = serializeValue(searchTextSchema, { text: '' });
-
-/** Returns one line for each recognised paragraph and typed answer. */
-function buildSearchText(content: WorksheetContent): string {
-  const paragraphs = content.textBlocks.filter((block) => block.kind === 'paragraph');
-  return [...paragraphs, ...content.textBoxes].map(({ text }) => text.replace(/\n/g, ' ')).join('\n');
-}
 
 export function createContentRepository(keyValueStorage: KeyValueStorage): ContentRepository {
   const searchTexts = createRecordTable(keyValueStorage, 'searchText', searchTextSchema);
