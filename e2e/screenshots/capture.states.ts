@@ -63,6 +63,11 @@ defineScreenState('capture-discard-confirmation', async (page) => {
   await tapButton(page, 'Close');
 });
 
+defineScreenState('capture-remove-page', async (page) => {
+  await openTwoPageReview(page);
+  await tapButton(page, 'Remove page');
+});
+
 defineScreenState('capture-saving', async (page) => {
   await openTwoPageReview(page);
   await setStorageFault(page, 'write-pending');

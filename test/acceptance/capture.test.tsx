@@ -169,7 +169,7 @@ describe('the review', () => {
   test('saves added pages without the removed one as one worksheet', async () => {
     const { libraryStore } = await openReview();
 
-    await pressButtons('Add page', 'Take photo', 'Add page', 'Take photo', 'Remove page', 'Use');
+    await pressButtons('Add page', 'Take photo', 'Add page', 'Take photo', 'Remove page', 'Remove', 'Use');
 
     expect(libraryStore.getState().items).toMatchObject([{ pages: [{}, {}] }]);
   });

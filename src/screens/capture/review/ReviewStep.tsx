@@ -1,11 +1,9 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
 import { InlineNotice } from '../../../components/InlineNotice';
 import { getRotatedPhotoSize } from '../../../domain/capture/draftPages';
 import type { CropCorners } from '../../../domain/capture/types';
@@ -19,6 +17,7 @@ import { AdjustedPagePreview } from './AdjustedPagePreview';
 import { CropEditor } from './CropEditor';
 import { CropHint } from './CropHint';
 import { DraftPageStrip } from './DraftPageStrip';
+import { RemovePageButton } from './RemovePageButton';
 import { ReviewControls } from './ReviewControls';
 import { CROP_MARGIN } from './useCropGesture';
 
@@ -71,15 +70,7 @@ export function ReviewStep({ onUse, onClose }: ReviewStepProps): ReactElement {
       title={hasSeveralPages ? `Check page ${selectedIndex + 1} of ${pages.length}` : 'Check the page'}
       onClose={onClose}
       headerAction={
-        hasSeveralPages && (
-          <IconButton
-            icon={Trash}
-            label="Remove page"
-            variant="neutral"
-            isDisabled={progress !== null}
-            onPress={removePage}
-          />
-        )
+        hasSeveralPages && <RemovePageButton isDisabled={progress !== null} onRemove={removePage} />
       }
       controls={<ReviewControls isCropping={isCropping} onCroppingChange={setIsCropping} onUse={onUse} />}
     >
