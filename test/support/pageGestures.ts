@@ -15,7 +15,7 @@ import { ViewportProvider } from '../../src/screens/editor/viewport/ViewportProv
 /** The values of Gesture Handler's TouchEventType, which the package does not export. */
 const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3 };
 
-function readDisplayedTransform(): ViewportTransform {
+export function readDisplayedTransform(): ViewportTransform {
   const pageLayer = screen.getAllByTestId('page-layer', { includeHiddenElements: true })[0];
   const { translateX, translateY, scale } = Object.assign(
     {},

@@ -1,54 +1,70 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openEditor, pressControl } from '../../support/openEditor';
-import { tapPage, waitForPageTransform } from '../../support/pageGestures';
+import { readDisplayedTransform, tapPage, waitForPageTransform } from '../../support/pageGestures';
 import { PHONE_WINDOW, TABLET_WINDOW } from '../../support/renderApp';
-import { buildTextBox, LETTER_PAGE } from '../../support/textFixtures';
+import { buildField, buildTextBox, LETTER_PAGE } from '../../support/textFixtures';
 import { getAnswerInput } from '../../support/typedAnswers';
 
 const RAIN_BOX = buildTextBox({ text: 'rain' });
+const MAGNIFIED_ZOOM = 18 / (RAIN_BOX.fontSize * LETTER_PAGE.pixelsPerPoint);
+const CHECKBOX = buildField('checkbox', 100, 600, 30, 30);
 const LANDSCAPE_PHONE_WINDOW = { width: 844, height: 390 };
 
 async function startTyping(windowSize: typeof PHONE_WINDOW) {
-  const { services } = await openEditor({ contents: [{ textBoxes: [RAIN_BOX] }] }, windowSize);
+  const { services } = await openEditor(
+    { contents: [{ textBoxes: [RAIN_BOX], answerFields: [CHECKBOX] }] },
+    windowSize,
+  );
   await pressControl('tab', 'Text');
-  const initialZoom = await waitForZoom();
+  const { zoom: initialZoom } = await waitForPageTransform();
   await tapPage([130, 230]);
   await act(async () => services.keyboardObserver.setHeight(200));
   return { initialZoom };
 }
 
-async function waitForZoom() {
-  return (await waitForPageTransform()).zoom;
+function expectZoom(expectedZoom: number) {
+  return waitFor(() => expect(readDisplayedTransform().zoom).toBeCloseTo(expectedZoom));
 }
 
 describe('zoom', () => {
   test('shows the typed answer at 18 points on a phone', async () => {
     await startTyping(PHONE_WINDOW);
 
-    expect((await waitForZoom()) * RAIN_BOX.fontSize * LETTER_PAGE.pixelsPerPoint).toBeCloseTo(18);
+    await expectZoom(MAGNIFIED_ZOOM);
   });
 
   test('is restored by Done', async () => {
     const { initialZoom } = await startTyping(PHONE_WINDOW);
+    await expectZoom(MAGNIFIED_ZOOM);
 
     await pressControl('button', 'Done');
 
-    expect(await waitForZoom()).toBeCloseTo(initialZoom);
+    await expectZoom(initialZoom);
   });
 
   test('is restored by a change of mode', async () => {
     const { initialZoom } = await startTyping(PHONE_WINDOW);
+    await expectZoom(MAGNIFIED_ZOOM);
 
     await pressControl('tab', 'Draw');
 
-    expect(await waitForZoom()).toBeCloseTo(initialZoom);
+    await expectZoom(initialZoom);
+  });
+
+  test('is restored when Next reaches a checkbox question', async () => {
+    const { initialZoom } = await startTyping(PHONE_WINDOW);
+    await expectZoom(MAGNIFIED_ZOOM);
+
+    await pressControl('button', 'Next');
+
+    await expectZoom(initialZoom);
   });
 
   test('is unchanged where the answer is already legible', async () => {
     const { initialZoom } = await startTyping(TABLET_WINDOW);
 
-    expect(await waitForZoom()).toBeCloseTo(initialZoom);
+    await expectZoom(initialZoom);
   });
 });
 

@@ -5,32 +5,45 @@ import { getFittedZoom } from '../../../domain/viewport/viewportLimits';
 import { useViewport } from '../viewport/viewportContext';
 import { useTextEditing } from './useTextEditing';
 
-/** Zooms in when typing starts in text that is too small to read, and back out when the selection ends. */
+/**
+ * Zooms in when typing starts in text that is too small to read. It zooms back out when no box is selected,
+ * which also shows every choice of a checkbox question.
+ */
 export function useTypingZoom(): void {
   const { page, layout, settledTransform, setZoom } = useViewport();
   const typedBox = useTextEditing((state) => (state.isTyping ? state.textBox : null));
-  const hasSelection = useTextEditing((state) => state.position !== null);
-  // Relative to the fitted zoom, which a rotation changes.
+  const hasTextBox = useTextEditing((state) => state.textBox !== null);
+  const fittedZoom = getFittedZoom(layout);
+  // Relative to `fittedZoom`, which a rotation changes. It is null while the text is not magnified.
   const previousZoomFactorRef = useRef<number | null>(null);
 
+  function getLegibleZoom(zoom: number): number {
+    return typedBox ? getTypingZoom(typedBox.fontSize * page.pixelsPerPoint, zoom) : zoom;
+  }
+
   const magnifyText = useEffectEvent(() => {
-    const { zoom } = settledTransform;
-    const typingZoom = typedBox ? getTypingZoom(typedBox.fontSize * page.pixelsPerPoint, zoom) : zoom;
-    if (typingZoom !== zoom) {
-      previousZoomFactorRef.current ??= zoom / getFittedZoom(layout);
-      setZoom(typingZoom);
+    const legibleZoom = getLegibleZoom(settledTransform.zoom);
+    if (legibleZoom !== settledTransform.zoom) {
+      previousZoomFactorRef.current ??= settledTransform.zoom / fittedZoom;
+      setZoom(legibleZoom);
+    }
+  });
+
+  const adaptMagnification = useEffectEvent(() => {
+    if (previousZoomFactorRef.current !== null) {
+      setZoom(getLegibleZoom(previousZoomFactorRef.current * fittedZoom));
     }
   });
 
   const restoreZoom = useEffectEvent(() => {
     if (previousZoomFactorRef.current !== null) {
-      setZoom(previousZoomFactorRef.current * getFittedZoom(layout));
+      setZoom(previousZoomFactorRef.current * fittedZoom);
       previousZoomFactorRef.current = null;
     }
   });
 
-  // Once for each box, so that a pinch during typing keeps its zoom.
-  useEffect(() => magnifyText(), [typedBox?.id]);
-
-  useEffect(() => (hasSelection ? () => restoreZoom() : undefined), [hasSelection]);
+  // Once for each box and window width, so that a pinch during typing keeps its zoom.
+  useEffect(() => magnifyText(), [typedBox?.id, layout.size.width]);
+  useEffect(() => adaptMagnification(), [layout.size.width]);
+  useEffect(() => (hasTextBox ? () => restoreZoom() : undefined), [hasTextBox]);
 }
