@@ -6,6 +6,7 @@ import { usePalette } from '../theme/paletteContext';
 import { useIsShortWindow } from '../theme/useIsShortWindow';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { useKeyboardHeight } from './keyboardHeightContext';
 
 const REGULAR_SPACING = { gap: SPACING.md, padding: 20 };
 /** Fits a title, a field and the buttons above the keyboard of a phone in landscape. */
@@ -37,7 +38,8 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const palette = usePalette();
-  const { gap, padding } = useIsShortWindow() ? COMPACT_SPACING : REGULAR_SPACING;
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const { gap, padding } = useIsShortWindow() && isKeyboardVisible ? COMPACT_SPACING : REGULAR_SPACING;
   return (
     <View style={[styles.dialog, { backgroundColor: palette.screenBackground }]}>
       <ScrollView
