@@ -1,4 +1,5 @@
-import type { Plane } from './plane';
+import type { PixelImage } from '../pixelImage';
+import { createPlane, type Plane } from './plane';
 
 /** Where between two values their combination lies. */
 const MAXIMUM_BIAS = 1;
@@ -59,4 +60,28 @@ export function closePlane(plane: Plane, radius: number): Plane {
 /** Applies a 3 x 3 binomial blur. */
 export function blurPlane(plane: Plane): Plane {
   return filterPlane(plane, 1, MEAN_BIAS);
+}
+
+function poolChannel({ data, width, height }: PixelImage, channel: number, bias: number): Plane {
+  const plane = createPlane({ width: Math.floor(width / 2), height: Math.floor(height / 2) });
+  for (let row = 0; row < plane.height; row++) {
+    for (let column = 0; column < plane.width; column++) {
+      const upperOffset = (2 * row * width + 2 * column) * 4 + channel;
+      const lowerOffset = upperOffset + width * 4;
+      const upperPair = combineValues(data[upperOffset], data[upperOffset + 4], bias);
+      const lowerPair = combineValues(data[lowerOffset], data[lowerOffset + 4], bias);
+      plane.values[row * plane.width + column] = combineValues(upperPair, lowerPair, bias);
+    }
+  }
+  return plane;
+}
+
+/** Returns the highest level of `channel` in each cell of 2 x 2 pixels. */
+export function poolChannelMaximum(image: PixelImage, channel: number): Plane {
+  return poolChannel(image, channel, MAXIMUM_BIAS);
+}
+
+/** Returns the lowest level of `channel` in each cell of 2 x 2 pixels. */
+export function poolChannelMinimum(image: PixelImage, channel: number): Plane {
+  return poolChannel(image, channel, MINIMUM_BIAS);
 }

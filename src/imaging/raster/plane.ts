@@ -11,11 +11,8 @@ export function createPlane({ width, height }: Size): Plane {
   return { values: new Float32Array(width * height), width, height };
 }
 
-export function mapColorPlanes(
-  [red, green, blue]: ColorPlanes,
-  transformPlane: (plane: Plane) => Plane,
-): ColorPlanes {
-  return [transformPlane(red), transformPlane(green), transformPlane(blue)];
+export function buildColorPlanes(buildPlane: (channel: number) => Plane): ColorPlanes {
+  return [buildPlane(0), buildPlane(1), buildPlane(2)];
 }
 
 /** Returns the row-major index of the cell that contains (`x`, `y`), or -1 outside a grid of `size`. */

@@ -1,11 +1,12 @@
 import type { ImagePoint, Quadrilateral, Size } from '../../domain/geometry/types';
 import type { PixelImage } from '../pixelImage';
+import { resizeImage } from '../raster/resizeImage';
 import { analyzePhoto } from './corners/analyzePhoto';
-import { findBestOutline, type ScoredOutline } from './corners/findBestOutline';
+import { extendOutline } from './corners/extendOutline';
 import { isSafeCrop } from './corners/isSafeCrop';
 import type { Side } from './corners/outline';
+import { rankOutlines, type ScoredOutline } from './corners/rankOutlines';
 import { isDigitalImage } from './isDigitalImage';
-import { resizeImage } from '../raster/resizeImage';
 
 /** Detection works at this size. A caller that scales the photo natively first saves most of the time. */
 export const DETECTION_LONG_EDGE_PIXELS = 480;
@@ -39,9 +40,10 @@ function convertToImageCorners(
  */
 export function detectPageCorners(image: PixelImage): Quadrilateral | null {
   const photo = analyzePhoto(resizeImage(image, DETECTION_LONG_EDGE_PIXELS));
-  const candidate = findBestOutline(photo);
-  if (candidate === undefined || !isSafeCrop(candidate, photo)) return null;
+  const [best, ...alternatives] = rankOutlines(photo);
+  if (best === undefined || !isSafeCrop(best, photo)) return null;
 
+  const candidate = extendOutline(best, alternatives);
   const isScreenshotPanel = candidate.outline.some(isAxisAligned) && isDigitalImage(image);
   return isScreenshotPanel ? null : convertToImageCorners(candidate, photo, image);
 }

@@ -37,6 +37,8 @@ const paintPageWithPanel: Painter = (u, v) => {
   return scaleColor(paintTextPage(u, v), isOnPanel ? 0.7 : 1);
 };
 
+const paintPageWithBanner: Painter = (u, v) => (v < 0.1 ? [60, 60, 60] : paintTextPage(u, v));
+
 function addShadow(paintScene: Painter): Painter {
   return (x, y) => scaleColor(paintScene(x, y), x + y / 4 > 270 ? 0.6 : 1);
 }
@@ -67,6 +69,7 @@ describe('finds the page', () => {
     ],
     ['and not its printed frame', createScenePainter({ paintPage: paintFramedPage })],
     ['and not its shaded panel', createScenePainter({ paintPage: paintPageWithPanel })],
+    ['with a banner that reaches its edges', createScenePainter({ paintPage: paintPageWithBanner })],
     ['under a hard shadow', addShadow(paintPlainScene)],
     ['with a thumb over a corner', (x, y) => (x > 255 && y > 400 ? [190, 130, 100] : paintPlainScene(x, y))],
   ])('%s', (_, paintScene) => {

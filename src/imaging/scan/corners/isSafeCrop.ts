@@ -15,7 +15,7 @@ import {
 const MIN_SCORE = 0.35;
 /** Fractions of the photo. A larger page fills the frame, and a smaller one would be unreadable. */
 const MIN_AREA_FRACTION = 0.04;
-const MAX_AREA_FRACTION = 0.97;
+const MAX_AREA_FRACTION = 0.95;
 /** A single edge cannot be told from a printed banner that runs out of frame. */
 const MIN_VISIBLE_SIDE_COUNT = 2;
 /** A shadow or a pair of pictures can darken the far side of two edges, but seldom of three. */

@@ -1,6 +1,6 @@
 import type { PixelImage } from '../../pixelImage';
 import { closePlane } from '../../raster/filters';
-import { createPlane, mapColorPlanes, type ColorPlanes } from '../../raster/plane';
+import { buildColorPlanes, createPlane, type ColorPlanes, type Plane } from '../../raster/plane';
 import { resizeImage } from '../../raster/resizeImage';
 import { findPaperMask } from './findPaperMask';
 import { fillMissingValues } from './interpolation';
@@ -11,22 +11,24 @@ const GRID_LONG_EDGE_CELLS = 600;
 /** Removes strokes up to about 4 mm wide. Wider ones are excluded by the paper mask, like pictures. */
 const CLOSING_RADIUS_CELLS = 4;
 
-function splitChannels(image: PixelImage): ColorPlanes {
-  const planes: ColorPlanes = [createPlane(image), createPlane(image), createPlane(image)];
-  planes.forEach(({ values }, channel) => {
-    for (let index = 0; index < values.length; index++) values[index] = image.data[index * 4 + channel];
-  });
-  return planes;
+function extractChannel(image: PixelImage, channel: number): Plane {
+  const plane = createPlane(image);
+  for (let index = 0; index < plane.values.length; index++)
+    plane.values[index] = image.data[index * 4 + channel];
+  return plane;
 }
 
 /** Returns, on a coarse grid, how blank paper would look in the light of `image`; null if it shows no paper. */
 export function estimateIllumination(image: PixelImage): ColorPlanes | null {
-  const channels = splitChannels(resizeImage(image, GRID_LONG_EDGE_CELLS));
-  const surface = mapColorPlanes(channels, (plane) => closePlane(plane, CLOSING_RADIUS_CELLS));
+  const grid = resizeImage(image, GRID_LONG_EDGE_CELLS);
+  const surface = buildColorPlanes((channel) =>
+    closePlane(extractChannel(grid, channel), CLOSING_RADIUS_CELLS),
+  );
   const paperMask = findPaperMask(surface);
   if (!isPageSurface(surface[1], paperMask)) return null;
 
-  return mapColorPlanes(surface, (plane) => {
+  return buildColorPlanes((channel) => {
+    const plane = surface[channel];
     const illumination = { ...plane, values: plane.values.map((value, index) => value * paperMask[index]) };
     fillMissingValues(illumination);
     return illumination;

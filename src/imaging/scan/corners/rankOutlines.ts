@@ -21,8 +21,8 @@ function sortByScore(candidates: ScoredOutline[]): ScoredOutline[] {
   return candidates.sort((first, second) => second.score - first.score);
 }
 
-/** Returns the quadrilateral of straight edges and frame sides that looks most like a page. */
-export function findBestOutline(photo: PhotoAnalysis): ScoredOutline | undefined {
+/** Returns the quadrilaterals of straight edges and frame sides that look most like a page, the best first. */
+export function rankOutlines(photo: PhotoAnalysis): ScoredOutline[] {
   const edgeBorders = detectLines(photo.edges).flatMap((line) => createEdgeBorders(line, photo));
   const candidates = findOutlines([...edgeBorders, ...createFrameBorders(photo)], photo).map((outline) => {
     const corners = getOutlineCorners(outline, photo);
@@ -35,5 +35,5 @@ export function findBestOutline(photo: PhotoAnalysis): ScoredOutline | undefined
       corners,
       score: score + scoreContent(outline, corners, photo),
     }));
-  return sortByScore(shortlist)[0];
+  return sortByScore(shortlist);
 }
