@@ -13,6 +13,10 @@ const TABLE_CONTENT = [
   drawText('2', 350, 332),
 ];
 
+const GRAPH_PAPER = Array.from({ length: 9 }, (_, index) =>
+  drawPath(`M40 ${200 + 30 * index}h240M${40 + 30 * index} 200v240`),
+);
+
 describe('answer boxes', () => {
   test.each([
     ['square corners', ''],
@@ -57,11 +61,10 @@ describe('answer boxes', () => {
   test.each([
     ['a frame around text', [drawBox(40, 200, 300, 60), drawText('rain, snow, hail', 60, 236)]],
     ['a coloured shape', [drawBox(40, 200, 120, 90, 'fill="#6a9fd8"')]],
+    ['graph paper', GRAPH_PAPER],
     [
-      'graph paper',
-      Array.from({ length: 9 }, (_, index) =>
-        drawPath(`M40 ${200 + 30 * index}h240M${40 + 30 * index} 200v240`),
-      ),
+      'squared paper with a sum in its top row',
+      [...GRAPH_PAPER, ...[...'84÷2'].map((sign, index) => drawText(sign, 79 + 30 * index, 222))],
     ],
     [
       'the door and window of a drawn house',

@@ -63,6 +63,12 @@ describe('answer lines', () => {
     expect(getKinds(await detectDrawnFields(elements))).toEqual(['line', 'line']);
   });
 
+  test('ignores the part of a shared rule that follows a title', async () => {
+    const labels = [drawText('Ice', 40, 40), drawText('Name:', 200, 40), drawText('Date:', 440, 40)];
+
+    expect(getKinds(await detectDrawnFields([...labels, drawRule(40, 48, 560)]))).toEqual(['line', 'line']);
+  });
+
   test('finds the last line of a frame that a heading follows', async () => {
     const elements = [
       drawBox(20, 165, 600, 100),

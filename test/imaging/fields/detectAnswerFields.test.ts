@@ -7,7 +7,7 @@ import spanishNouns from '../../../dev/samples/spanish-nouns.json';
 import { findNearestRect, getRectCenter } from '../../../src/domain/geometry/rects';
 import { detectAnswerFields } from '../../../src/imaging/fields/detectAnswerFields';
 import type { PixelImage } from '../../../src/imaging/pixelImage';
-import { detectDrawnFields, drawBox, drawText, getKinds, renderPage } from './drawPage';
+import { detectDrawnFields, drawBox, drawRule, drawText, getKinds, renderPage } from './drawPage';
 
 const MIXED_PAGE = [
   drawText('The ________ is hot.', 40, 200),
@@ -66,6 +66,15 @@ describe('detectAnswerFields', () => {
 
     expect(getKinds(fields)).toEqual(MIXED_PAGE_KINDS);
     expect(getRectCenter(fields[2])).toEqual([expect.closeTo(2340, -1), expect.closeTo(1440, -1)]);
+  });
+
+  test('finds the fields above a halftone', async () => {
+    const dotRows = Array.from({ length: 280 }, (_, index) =>
+      drawRule(0, 360 + index, 640, 'stroke-width="0.5" stroke-dasharray="0.5"'),
+    );
+    const image = await renderPage([...MIXED_PAGE, ...dotRows], { scale: 4 });
+
+    expect(getKinds(detectAnswerFields(image, []))).toEqual(MIXED_PAGE_KINDS);
   });
 
   test('finds nothing in a uniform image of any size and brightness', () => {

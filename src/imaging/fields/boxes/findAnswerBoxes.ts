@@ -13,18 +13,28 @@ const MIN_HEIGHT_BELOW_PROMPT = 4;
 const PROMPT_MARGIN = 0.3;
 
 const MIN_GRAPH_SQUARE_COUNT = 30;
-/** A multiplication grid or a hundred square has print in at least this much of its top row. */
+/** A multiplication grid or a hundred square has print in this much of its top row and left column. */
 const MIN_HEADING_FRACTION = 0.3;
 /** The padding of a frame around text takes less of its height. */
 const MIN_FRACTION_BELOW_PROMPT = 0.55;
 /** A taller frame, as a fraction of the page, is a decorative border. */
 const MAX_PROMPTED_BOX_PAGE_FRACTION = 0.7;
 
+function measurePrintedFraction(cells: Enclosure[]): number {
+  return cells.filter((cell) => !cell.isEmpty).length / cells.length;
+}
+
+function hasHeadings(cells: Enclosure[]): boolean {
+  const left = Math.min(...cells.map((cell) => cell.x));
+  const topRow = cells.filter((cell) => getVerticalOverlap(cell, cells[0]) > cell.h / 2);
+  const leftColumn = cells.filter((cell) => cell.x < left + cell.w / 2);
+  const fractions = [topRow, leftColumn].map(measurePrintedFraction);
+  return fractions.includes(1) || Math.min(...fractions) >= MIN_HEADING_FRACTION;
+}
+
 function isGraphPaper({ cells }: Table, textHeight: number): boolean {
   const squares = cells.filter(({ w, h }) => Math.max(w, h) <= MAX_GRAPH_SQUARE_SIZE * textHeight);
-  const topRow = cells.filter((cell) => getVerticalOverlap(cell, cells[0]) > cell.h / 2);
-  const hasHeadings = topRow.filter((cell) => !cell.isEmpty).length >= MIN_HEADING_FRACTION * topRow.length;
-  return squares.length >= MIN_GRAPH_SQUARE_COUNT && !hasHeadings;
+  return squares.length >= MIN_GRAPH_SQUARE_COUNT && !hasHeadings(cells);
 }
 
 /** Returns whether `cell` is the unused corner where a table's row headings and column headings meet. */

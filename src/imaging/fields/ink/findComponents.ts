@@ -8,11 +8,11 @@ export interface PixelComponent extends ImageRect {
   runs: PixelRun[];
 }
 
-function findRootIndex(parentIndices: Int32Array, startIndex: number): number {
+function findRootIndex(parentIndexes: Int32Array, startIndex: number): number {
   let index = startIndex;
-  while (parentIndices[index] !== index) {
-    parentIndices[index] = parentIndices[parentIndices[index]];
-    index = parentIndices[index];
+  while (parentIndexes[index] !== index) {
+    parentIndexes[index] = parentIndexes[parentIndexes[index]];
+    index = parentIndexes[index];
   }
   return index;
 }
@@ -20,22 +20,22 @@ function findRootIndex(parentIndices: Int32Array, startIndex: number): number {
 /** Returns a union-find forest in which runs that touch have the same root, the first run of the set. */
 function linkTouchingRuns(runs: PixelRun[], connectivity: 4 | 8): Int32Array {
   const diagonalReach = connectivity === 8 ? 1 : 0;
-  const parentIndices = new Int32Array(runs.length);
+  const parentIndexes = new Int32Array(runs.length);
   let firstUpperIndex = 0;
   for (let index = 0; index < runs.length; index++) {
     const { y, startX, endX } = runs[index];
-    parentIndices[index] = index;
+    parentIndexes[index] = index;
     while (runs[firstUpperIndex].y < y - 1) firstUpperIndex++;
     while (runs[firstUpperIndex].y < y && runs[firstUpperIndex].endX + diagonalReach <= startX)
       firstUpperIndex++;
     for (let upperIndex = firstUpperIndex; runs[upperIndex].y < y; upperIndex++) {
       if (runs[upperIndex].startX >= endX + diagonalReach) break;
-      const upperRoot = findRootIndex(parentIndices, upperIndex);
-      const root = findRootIndex(parentIndices, index);
-      parentIndices[Math.max(upperRoot, root)] = Math.min(upperRoot, root);
+      const upperRoot = findRootIndex(parentIndexes, upperIndex);
+      const root = findRootIndex(parentIndexes, index);
+      parentIndexes[Math.max(upperRoot, root)] = Math.min(upperRoot, root);
     }
   }
-  return parentIndices;
+  return parentIndexes;
 }
 
 function buildComponent(runs: PixelRun[]): PixelComponent {
@@ -51,16 +51,16 @@ function buildComponent(runs: PixelRun[]): PixelComponent {
   return { x: left, y: top, w: right - left, h: runs[runs.length - 1].y + 1 - top, pixelCount, runs };
 }
 
-function groupRunsByRoot(runs: PixelRun[], parentIndices: Int32Array): PixelRun[][] {
-  const groupIndices = new Int32Array(runs.length);
+function groupRunsByRoot(runs: PixelRun[], parentIndexes: Int32Array): PixelRun[][] {
+  const groupIndexes = new Int32Array(runs.length);
   const groups: PixelRun[][] = [];
   for (let index = 0; index < runs.length; index++) {
-    const rootIndex = findRootIndex(parentIndices, index);
+    const rootIndex = findRootIndex(parentIndexes, index);
     if (rootIndex === index) {
-      groupIndices[index] = groups.length;
+      groupIndexes[index] = groups.length;
       groups.push([runs[index]]);
     } else {
-      groups[groupIndices[rootIndex]].push(runs[index]);
+      groups[groupIndexes[rootIndex]].push(runs[index]);
     }
   }
   return groups;

@@ -8,7 +8,7 @@ import { type Background, estimateBackground } from '../ink/estimateBackground';
 import { findComponents, type PixelComponent } from '../ink/findComponents';
 import { findShapes, type InkShapes } from '../ink/findShapes';
 import { isCoreInk } from '../ink/inkMask';
-import { filterRunPixels, findInkRuns, type PixelRun } from '../ink/pixelRuns';
+import { filterRunPixels, findInkRuns } from '../ink/pixelRuns';
 import { deskewMask, deskewRect, estimateSkewSlope } from '../ink/skew';
 import { estimateTextHeight } from './estimateTextHeight';
 import { findTextSpans, selectGlyphs, type TextSpan } from './findTextSpans';

@@ -26,7 +26,7 @@ const MIN_END_MARK_OVERHANG = 0.22;
 
 /** Rasterisation alone makes equal rules differ by up to this much. */
 const MAX_THICKNESS_DIFFERENCE_PIXELS = 1.5;
-/** About 1 cm at the top and bottom of a page, where only a decorative border is printed. */
+/** About 1 cm at the top and bottom of a page. Dashes there are a decorative border. */
 const PAGE_MARGIN_FRACTION = 0.035;
 
 /** Returns whether `rule` is a dash, or an ellipsis that touches a word. Three dots on their own are a blank. */
@@ -83,7 +83,7 @@ export function isAnswerLine(rule: Rule, rules: Rule[], page: PageLayout): boole
 
   const { above, below } = findAdjacentRules(rule, rules);
   const isRuledLine = areRuledLines(above, rule, page) || areRuledLines(rule, below, page);
-  if (isInPageMargin(rule, page)) return isRuledLine;
+  if (rule.isDotted && isInPageMargin(rule, page)) return isRuledLine;
 
   const elevations = measureElevations(rule, page);
   if (elevations.length > 0) return rule.isDotted || Math.min(...elevations) <= MAX_BASELINE_ELEVATION;

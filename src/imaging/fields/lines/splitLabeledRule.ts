@@ -34,14 +34,13 @@ export function splitLabeledRule(rule: Rule, page: PageLayout): Rule[] {
     .filter((span) => span.y < rule.y && rule.y - span.baselineY <= MAX_LABEL_ELEVATION * textHeight)
     .filter((span) => getHorizontalOverlap(span, rule) > span.w - textHeight)
     .sort((first, second) => first.x - second.x);
-  const colonCount = labels.filter(
-    (label) => !isHeading(label, textHeight) && endsWithColon(label, page),
-  ).length;
-  if (colonCount <= labels.length / 2) return [];
-  return labels
-    .map((label, index) => {
-      const x = label.x + label.w + COLON_WIDTH * textHeight;
-      return { ...rule, x, w: (labels[index + 1]?.x ?? rule.x + rule.w) - x };
+  const prompts = labels.filter((label) => !isHeading(label, textHeight) && endsWithColon(label, page));
+  if (prompts.length <= labels.length / 2) return [];
+  return prompts
+    .map((prompt) => {
+      const x = prompt.x + prompt.w + COLON_WIDTH * textHeight;
+      const endX = labels.find((label) => label.x > prompt.x)?.x ?? rule.x + rule.w;
+      return { ...rule, x, w: endX - x };
     })
     .filter((part) => part.w >= MIN_PART_WIDTH * textHeight);
 }
