@@ -6,12 +6,14 @@ import { App } from '../src/App';
 import { createStores } from '../src/stores/createStores';
 import { createPreviewServices } from './createPreviewServices';
 import { seedLibrary } from './sampleLibrary/seedLibrary';
+import { emulateNativeGestureInput } from './standIns/emulateNativeGestureInput';
 import { emulateNativePresses } from './standIns/emulateNativePresses';
 import { preventBrowserFling } from './standIns/preventBrowserFling';
 import { enableStorageFault } from './standIns/storageFault';
 import { stubBackHandler } from './standIns/stubBackHandler';
 
 async function main(): Promise<void> {
+  emulateNativeGestureInput();
   emulateNativePresses();
   preventBrowserFling();
   stubBackHandler();

@@ -56,3 +56,8 @@ div:has(> input[role='switch']) {
 [data-testid='page-viewport'] {
   overflow: clip !important;
 }
+
+/* Reanimated's web build mounts an entering view hidden, and a hidden input ignores autoFocus. */
+[aria-modal] input {
+  visibility: visible;
+}

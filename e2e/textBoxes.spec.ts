@@ -227,3 +227,11 @@ test('a symbol goes in at the caret, and typing continues after it', async ({ pa
 
   await expect(getAnswerInput(page)).toHaveValue('3×4=12');
 });
+
+test('spaces and line breaks stay in the box that is being typed @phone', async ({ page }) => {
+  await startFreeBox(page, '');
+
+  await page.keyboard.type('Read this twice.\nThen answer.');
+
+  await expect(getAnswerInput(page)).toHaveValue('Read this twice.\nThen answer.');
+});

@@ -134,3 +134,13 @@ test.describe('a moving finger causes no React commit', () => {
     });
   }
 });
+
+test('a mouse wheel scrolls the page', async ({ page }) => {
+  await openUnansweredWorksheet(page, 'Read');
+  const initialBox = await waitForPageBox(page);
+
+  await page.mouse.move(600, 400);
+  await page.mouse.wheel(0, 120);
+
+  await expect.poll(async () => (await waitForPageBox(page)).y).toBeCloseTo(initialBox.y - 120, 0);
+});
