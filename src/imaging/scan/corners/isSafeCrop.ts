@@ -1,7 +1,6 @@
 import { computeMedian } from '../../../domain/geometry/computeMedian';
 import { getChromaDistance, getWhiteness, type LogColor } from '../../raster/color';
 import { readSurfaceColor, type PhotoAnalysis } from './analyzePhoto';
-import type { ScoredOutline } from './findBestOutline';
 import {
   computeArea,
   containsPoint,
@@ -10,6 +9,7 @@ import {
   sampleSideColors,
   type Side,
 } from './outline';
+import type { ScoredOutline } from './rankOutlines';
 
 /** The best outline in a photo without a page usually scores below this. */
 const MIN_SCORE = 0.35;
