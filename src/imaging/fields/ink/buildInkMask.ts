@@ -71,15 +71,15 @@ function averageAlongAxis({ data }: GrayImage, index: number, stride: number): n
 
 function classifyPixel(image: GrayImage, index: number, limits: InkLimits): number {
   const level = image.data[index];
+  // The true edge of a blurred mark is where it is half as dark as at its centre, which is at most black.
+  if (2 * level <= limits.backgroundLevel && level < limits.core) return CORE_INK;
   if (level < limits.core) {
-    // The true edge of a blurred mark is where it is half as dark as at its centre.
     return 2 * level <= limits.backgroundLevel + findDarkestNeighbor(image, index) ? CORE_INK : FAINT_INK;
   }
   if (level < limits.faint) return FAINT_INK;
-  if (findDarkestNeighbor(image, index) < limits.core) return 0;
   // Noise averages out along a row or a column, and a pale line does not.
   const lineLevel = Math.min(averageAlongAxis(image, index, 1), averageAlongAxis(image, index, image.width));
-  return lineLevel < limits.paleLine ? FAINT_INK : 0;
+  return lineLevel < limits.paleLine && findDarkestNeighbor(image, index) >= limits.core ? FAINT_INK : 0;
 }
 
 function classifyBlock(

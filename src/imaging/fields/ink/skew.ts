@@ -7,7 +7,7 @@ import type { PixelRun } from './pixelRuns';
 const MAX_SLOPE = 0.07;
 const COARSE_SLOPE_STEP = 0.005;
 const FINE_SLOPE_STEP = 0.0005;
-const SAMPLE_COLUMN_STEP = 6;
+const SAMPLE_COLUMN_STEP = 10;
 
 interface InkSamples {
   xOffsets: number[];

@@ -26,7 +26,7 @@ const MIN_END_MARK_OVERHANG = 0.22;
 
 /** Rasterisation alone makes equal rules differ by up to this much. */
 const MAX_THICKNESS_DIFFERENCE_PIXELS = 1.5;
-/** About 1 cm at the top and bottom of a page. Dashes there are a decorative border. */
+/** About 1 cm at the top and bottom of a page. A dashed or pale rule there is a decorative border. */
 const PAGE_MARGIN_FRACTION = 0.035;
 
 /** Returns whether `rule` is a dash, or an ellipsis that touches a word. Three dots on their own are a blank. */
@@ -65,6 +65,11 @@ function areRuledLines(upper: Rule | undefined, lower: Rule | undefined, page: P
   );
 }
 
+function isRuledLine(rule: Rule, rules: Rule[], page: PageLayout): boolean {
+  const { above, below } = findAdjacentRules(rule, rules);
+  return areRuledLines(above, rule, page) || areRuledLines(rule, below, page);
+}
+
 /** Returns whether `rule` ends at an arrowhead, a point or another part of a diagram. */
 function endsAtMark(rule: Rule, { mask, textHeight }: PageLayout): boolean {
   return [rule.x, rule.x + rule.w].some((x) => {
@@ -81,14 +86,12 @@ function isInPageMargin(rule: Rule, { mask }: PageLayout): boolean {
 export function isAnswerLine(rule: Rule, rules: Rule[], page: PageLayout): boolean {
   if (isPunctuation(rule, page)) return false;
 
-  const { above, below } = findAdjacentRules(rule, rules);
-  const isRuledLine = areRuledLines(above, rule, page) || areRuledLines(rule, below, page);
-  if (rule.isDotted && isInPageMargin(rule, page)) return isRuledLine;
+  if ((rule.isDotted || rule.isPale) && isInPageMargin(rule, page)) return isRuledLine(rule, rules, page);
 
   const elevations = measureElevations(rule, page);
   if (elevations.length > 0) return rule.isDotted || Math.min(...elevations) <= MAX_BASELINE_ELEVATION;
   if (rule.isPale && rule.w < MIN_PALE_STANDALONE_WIDTH * page.textHeight) return false;
-  if (isRuledLine) return true;
+  if (isRuledLine(rule, rules, page)) return true;
 
   if (rule.w < MIN_STANDALONE_WIDTH * page.textHeight) return rule.isDotted;
   return !endsAtMark(rule, page) && !isSeparator(rule, rules, page);
