@@ -24,16 +24,21 @@ export function getTextLineRects(textBox: TextBox, pixelsPerPoint: number): Imag
 
 /** Returns every field group and every text box that answers none, in reading order. */
 export function listAnswerTargets(content: WorksheetContent, pixelsPerPoint: number): AnswerTarget[] {
-  const groupEntries = getFieldGroups(content).map((group) => ({
-    ...group.fields[0],
-    target: { group, textBox: findAnswerTextBox(group, content.textBoxes) },
-  }));
-  const answerTextBoxes = new Set(groupEntries.map((entry) => entry.target.textBox));
-  const freeEntries = content.textBoxes
-    .filter((textBox) => !answerTextBoxes.has(textBox))
-    .map((textBox) => ({ ...getTextLineRects(textBox, pixelsPerPoint)[0], target: { textBox } }));
-  const entries: (ImageRect & { target: AnswerTarget })[] = [...groupEntries, ...freeEntries];
-  return sortInReadingOrder(entries, content.textBlocks).map((entry) => entry.target);
+  const targetsByRect = new Map<ImageRect, AnswerTarget>();
+  const freeTextBoxes = new Set(content.textBoxes);
+  for (const group of getFieldGroups(content)) {
+    const textBox = findAnswerTextBox(group, content.textBoxes);
+    targetsByRect.set(group.fields[0], { group, textBox });
+    if (textBox) {
+      freeTextBoxes.delete(textBox);
+    }
+  }
+  for (const textBox of freeTextBoxes) {
+    targetsByRect.set(getTextLineRects(textBox, pixelsPerPoint)[0], { textBox });
+  }
+  return sortInReadingOrder([...targetsByRect.keys()], content.textBlocks).map((rect) =>
+    targetsByRect.get(rect)!,
+  );
 }
 
 /** Where a target is in the reading order of its page. */
