@@ -4,7 +4,7 @@ import { clampPan, getFittedZoom, getPanRanges, getZoomRange, type ViewportLayou
 import { convertToImagePoint, type ViewportTransform } from './viewportTransform';
 
 /** Screen points kept around a revealed rectangle, so that its handles and the adjacent line show too. */
-const REVEAL_PADDING = 32;
+export const REVEAL_PADDING = 32;
 
 /** Pans that differ by less than this many screen points look the same. */
 const PAN_TOLERANCE = 0.5;

@@ -30,6 +30,8 @@ export function SelectionScroller(): null {
       const questionWidth = QUESTION_WIDTH_POINTS * page.pixelsPerPoint;
       revealRect({ x, y, w, h });
       revealRect({ x: x - questionWidth, y: y - questionHeight, w: questionWidth, h: questionHeight });
+      // Showing the question must not push the end of a wide field out of view.
+      revealRect({ x, y, w, h: 0 });
     }
   }, [revealedGroup, page, revealRect]);
 

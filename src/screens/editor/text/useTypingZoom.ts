@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { getTypingZoom } from '../../../domain/text/getTypingZoom';
 import { getFittedZoom } from '../../../domain/viewport/viewportLimits';
+import { REVEAL_PADDING } from '../../../domain/viewport/viewportNavigation';
 import { useViewport } from '../viewport/viewportContext';
 import { useTextEditing } from './useTextEditing';
 
@@ -18,7 +19,11 @@ export function useTypingZoom(): void {
   const previousZoomFactorRef = useRef<number | null>(null);
 
   function getLegibleZoom(zoom: number): number {
-    return typedBox ? getTypingZoom(typedBox.fontSize * page.pixelsPerPoint, zoom) : zoom;
+    if (!typedBox) {
+      return zoom;
+    }
+    const wholeLineZoom = (layout.size.width - 2 * REVEAL_PADDING) / typedBox.width;
+    return getTypingZoom(typedBox.fontSize * page.pixelsPerPoint, zoom, wholeLineZoom);
   }
 
   const magnifyText = useEffectEvent(() => {
