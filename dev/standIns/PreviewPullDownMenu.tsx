@@ -18,9 +18,8 @@ export function PreviewPullDownMenu({ label, actions, children }: PullDownMenuPr
   const [position, setPosition] = useState<{ left: number; top: number } | null>(null);
 
   function handleOpen(): void {
-    triggerRef.current?.measureInWindow((x, y, width, height) =>
-      setPosition({ left: Math.max(SPACING.sm, x + width - MENU_WIDTH), top: y + height + SPACING.xs }),
-    );
+    const { right, bottom } = triggerRef.current!.getBoundingClientRect();
+    setPosition({ left: Math.max(SPACING.sm, right - MENU_WIDTH), top: bottom + SPACING.xs });
   }
 
   function handleClose(): void {
