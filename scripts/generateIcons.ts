@@ -50,12 +50,9 @@ function buildSilhouette(markSvg: string): string {
     <rect width="100%" height="100%" fill="white" mask="url(#silhouette)"/>`;
 }
 
-async function writePng(fileName: string, svgContent: string, sizePixels = CANVAS_SIZE): Promise<void> {
+async function writePng(fileName: string, svgContent: string): Promise<void> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${CANVAS_SIZE}" height="${CANVAS_SIZE}">${svgContent}</svg>`;
-  await sharp(Buffer.from(svg))
-    .resize(sizePixels)
-    .png({ compressionLevel: 9 })
-    .toFile(path.join(ASSET_DIRECTORY, fileName));
+  await sharp(Buffer.from(svg)).png({ compressionLevel: 9 }).toFile(path.join(ASSET_DIRECTORY, fileName));
 }
 
 async function main(): Promise<void> {
@@ -68,7 +65,6 @@ async function main(): Promise<void> {
   await writePng('adaptive-icon-monochrome.png', buildSilhouette(markSvg));
   await writePng('splash-light.png', buildBackground(CANVAS_SIZE / 2) + splashMark);
   await writePng('splash-dark.png', buildBackground(CANVAS_SIZE / 2, '#14488A', '#0B2F60') + splashMark);
-  await writePng('favicon.png', buildBackground(CANVAS_SIZE / 4) + iconMark, 64);
 }
 
 void main();
