@@ -14,6 +14,7 @@ const VARIABLE_X = /(?:^|[(=+−–-]) ?x(?!\p{L})|\dx ?(?:$|[)=+−–²³-])/u
 /** The numbers after these words are a range or a label, as in "pages 12 - 15" and "Unit 3 - 2D shapes". */
 const NUMBERED_NOUN_END =
   /\b(?:pp?\.|(?:page|question|problem|exercise|line|chapter|unit|lesson|step|week|grade|year|age)s?) \d+ ?$/i;
+const LETTERED_NOUN_END = /\b(?:option|part|answer|choice) [a-h] ?$/i;
 const YEAR_PAIR = /\b(1\d{3}|20\d\d) - (1\d{3}|20\d\d)\b/;
 const TIME_PAIR = /:\d\d(?: ?[ap]m)? - \d\d?:/;
 const DATE_BLANK_PAIR = /_ - _/;
@@ -59,7 +60,7 @@ function isDateOrPeriod(text: string): boolean {
 
 function isMinusSign(context: SymbolContext): boolean {
   const { before, after, isFormula } = context;
-  if (NUMBERED_NOUN_END.test(before)) {
+  if (NUMBERED_NOUN_END.test(before) || LETTERED_NOUN_END.test(before)) {
     return false;
   }
   if (isFormula) {

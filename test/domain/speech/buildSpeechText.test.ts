@@ -96,6 +96,7 @@ test.each([
   'Lunch is 11:45 - 12:30.',
   'Unit 3 - 2 step equations',
   'Part A - 5 marks',
+  'Option b - 2 cats',
   'Label the x-axis.',
 ])('does not speak "%s" as arithmetic', (row) => {
   expect(speakRows(row)).toBe(row);
