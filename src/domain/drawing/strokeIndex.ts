@@ -3,6 +3,7 @@ import RBush, { type BBox } from 'rbush';
 import type { Stroke } from '../content/types';
 import { expandRect, getPointBounds } from '../geometry/rects';
 import type { ImageRect } from '../geometry/types';
+import { memoizeByIdentity } from '../memoizeByIdentity';
 import { getDistanceBetweenSegments, type ImageSegment } from './strokeGeometry';
 
 interface StrokeEntry extends BBox {
@@ -12,21 +13,15 @@ interface StrokeEntry extends BBox {
 /** An R-tree of stroke bounds, so that an eraser move tests only the strokes near it. */
 export type StrokeIndex = RBush<StrokeEntry>;
 
-/** Each eraser gesture builds an index, but the points of a stroke are scanned only once. */
-const entryCache = new WeakMap<Stroke, StrokeEntry>();
-
 function convertToBBox({ x, y, w, h }: ImageRect): BBox {
   return { minX: x, minY: y, maxX: x + w, maxY: y + h };
 }
 
-function getEntry(stroke: Stroke): StrokeEntry {
-  let entry = entryCache.get(stroke);
-  if (!entry) {
-    entry = { ...convertToBBox(getPointBounds(stroke.points)), stroke };
-    entryCache.set(stroke, entry);
-  }
-  return entry;
-}
+/** Each eraser gesture builds an index, but the points of a stroke are scanned only once. */
+const getEntry = memoizeByIdentity((stroke: Stroke): StrokeEntry => ({
+  ...convertToBBox(getPointBounds(stroke.points)),
+  stroke,
+}));
 
 export function buildStrokeIndex(strokes: readonly Stroke[]): StrokeIndex {
   return new RBush<StrokeEntry>().load(strokes.map(getEntry));
